@@ -1,0 +1,23 @@
+// Each function returns a function that unsubscribes.
+import NetInfo from "@react-native-community/netinfo";
+import { AccessibilityInfo, AppState } from "react-native";
+
+// By default NetInfo polls a Google address. Sync finds out for itself whether the server is reachable.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export function subscribeToNetwork(onChange) {
+  return NetInfo.addEventListener((state) => onChange(state.isConnected !== false));
+}
+
+export function subscribeToForeground(onForeground) {
+  const subscription = AppState.addEventListener("change", (appState) => {
+    if (appState === "active") onForeground();
+  });
+  return () => subscription.remove();
+}
+
+export function subscribeToScreenReader(onChange) {
+  AccessibilityInfo.isScreenReaderEnabled().then(onChange);
+  const subscription = AccessibilityInfo.addEventListener("screenReaderChanged", onChange);
+  return () => subscription.remove();
+}

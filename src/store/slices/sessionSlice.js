@@ -1,0 +1,35 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { dogWiped } from "@/store/actions";
+
+const sessionSlice = createSlice({
+  name: "session",
+  initialState: { user: null, selectedDogId: null, hasDogList: false, lostDogNames: [] },
+  reducers: {
+    /** payload: { id, email, displayName }. */
+    signedIn(state, { payload: user }) {
+      state.user = user;
+    },
+    displayNameChanged(state, { payload: displayName }) {
+      state.user.displayName = displayName;
+    },
+    dogSelected(state, { payload: dogId }) {
+      state.selectedDogId = dogId;
+    },
+    dogListReceived(state) {
+      state.hasDogList = true;
+    },
+    lostDogNoticeDismissed(state) {
+      state.lostDogNames = [];
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(dogWiped, (state, { payload: { dogId, dog, reason } }) => {
+      if (state.selectedDogId === dogId) state.selectedDogId = null;
+      if (reason === "accessLost" && dog) state.lostDogNames.push(dog.name);
+    });
+  },
+});
+
+export const { signedIn, displayNameChanged, dogSelected, dogListReceived, lostDogNoticeDismissed } =
+  sessionSlice.actions;
+export const sessionReducer = sessionSlice.reducer;

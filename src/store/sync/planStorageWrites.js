@@ -1,0 +1,38 @@
+/** Lists the values that differ at `depth` levels down. A removed value is undefined. */
+function diffValues(previousNode, nextNode, depth, path) {
+  if (depth === 0) return [{ path, previousValue: previousNode, value: nextNode }];
+  const keys = Object.keys({ ...previousNode, ...nextNode });
+  return keys
+    .filter((key) => previousNode?.[key] !== nextNode?.[key])
+    .flatMap((key) => diffValues(previousNode?.[key], nextNode?.[key], depth - 1, [...path, key]));
+}
+
+const isRemoval = (change) => change.value === undefined;
+const isWrite = (change) => change.value !== undefined;
+
+function countAddedRecords({ previousValue = {}, value }) {
+  return Object.keys(value).length - Object.keys(previousValue).length;
+}
+
+/**
+ * Returns the { path, value } changes that turn storedState into state, ordered so that the app can stop
+ * after any one of them:
+ * - a cursor is stored only while every record before it is stored;
+ * - an outbox item is stored before its record, and removed after it;
+ * - a record reaches its new month before it leaves its old one.
+ */
+export function planStorageWrites(storedState, state) {
+  const outboxChanges = diffValues(storedState.outbox, state.outbox, 1, ["outbox"]);
+  const cursorChanges = diffValues(storedState.cursors, state.cursors, 2, ["cursors"]);
+  const partitionChanges = diffValues(storedState.records, state.records, 3, ["records"]);
+  return [
+    ...cursorChanges.filter(isRemoval),
+    ...partitionChanges.filter(isRemoval),
+    ...outboxChanges.filter(isWrite),
+    ...partitionChanges
+      .filter(isWrite)
+      .sort((first, second) => countAddedRecords(second) - countAddedRecords(first)),
+    ...cursorChanges.filter(isWrite),
+    ...outboxChanges.filter(isRemoval),
+  ];
+}

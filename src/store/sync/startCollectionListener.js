@@ -1,0 +1,38 @@
+import { MINUTE_MS } from "@/features/time/timeUnits";
+import { selectStoredRecord } from "@/store/selectors/recordSelectors";
+import { cursorAdvanced } from "@/store/slices/cursorsSlice";
+import { membersReceived } from "@/store/slices/recordsSlice";
+import { mergeRemoteRecords } from "@/store/thunks/syncThunks";
+import { startListener } from "./startListener";
+
+// syncedAt is not commit order, so each query reaches back before the cursor.
+const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
+
+/** Returns the query's lower bound as { field, value }, or null for the whole collection. */
+function getLowerBound(state, dogId, collection) {
+  // Member documents are deleted outright, which a cursor would miss.
+  if (collection === "members") return null;
+  if (collection === "photo") {
+    const photo = selectStoredRecord(state, dogId, "photo", "current");
+    return photo && { field: "updatedAt", value: photo.updatedAt + 1 };
+  }
+  const cursor = state.cursors[dogId]?.[collection];
+  return cursor ? { field: "syncedAt", value: cursor - CURSOR_OVERLAP_MS } : null;
+}
+
+export function startCollectionListener({ store, database, dogId, collection }) {
+  return startListener({
+    subscribe(observer) {
+      const lowerBound = getLowerBound(store.getState(), dogId, collection);
+      return database.subscribeToRecords({ dogId, collection, lowerBound }, observer);
+    },
+    handleData({ records, syncedAt }) {
+      store.dispatch(
+        collection === "members"
+          ? membersReceived({ dogId, members: records })
+          : mergeRemoteRecords({ dogId, collection, records }),
+      );
+      store.dispatch(cursorAdvanced({ dogId, collection, syncedAt }));
+    },
+  });
+}

@@ -1,0 +1,49 @@
+import { getRetryDelayMs } from "@/features/records/outboxItems";
+
+/**
+ * Keeps one server subscription alive. subscribe({ onData, onError }) returns an unsubscribe function.
+ * When the subscription fails or handleData rejects, it subscribes again with back-off.
+ */
+export function startListener({ subscribe, handleData }) {
+  let unsubscribe = null;
+  let retryTimeout = null;
+  let failureCount = 0;
+  let isStopped = false;
+
+  function scheduleRetry() {
+    if (isStopped || retryTimeout) return;
+    unsubscribe();
+    failureCount += 1;
+    retryTimeout = setTimeout(openSubscription, getRetryDelayMs(failureCount));
+  }
+
+  async function receiveData(data) {
+    if (isStopped) return;
+    try {
+      await handleData(data);
+      failureCount = 0;
+    } catch {
+      scheduleRetry();
+    }
+  }
+
+  function openSubscription() {
+    clearTimeout(retryTimeout);
+    retryTimeout = null;
+    unsubscribe = subscribe({ onData: receiveData, onError: scheduleRetry });
+  }
+
+  openSubscription();
+
+  return {
+    retryNow() {
+      failureCount = 0;
+      if (retryTimeout) openSubscription();
+    },
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimeout);
+      unsubscribe();
+    },
+  };
+}

@@ -1,0 +1,119 @@
+import pLimit from "p-limit";
+import { getRetryDelayMs, isDogOperation } from "@/features/records/outboxItems";
+import {
+  selectIsDogOperationPending,
+  selectIsOnline,
+  selectOutboxItems,
+} from "@/store/selectors/syncSelectors";
+import { backOffReset, pushAcknowledged, pushFailed } from "@/store/slices/outboxSlice";
+import { wipeDog } from "@/store/thunks/dogThunks";
+import { mergeRemoteRecords } from "@/store/thunks/syncThunks";
+import { subscribeToChanges } from "./subscribeToChanges";
+
+const MAX_CONCURRENT_PUSHES = 10;
+const REFUSAL_CODES = ["permission-denied", "invalid-argument"];
+
+/** Sends outbox items while the phone is online. A failed item backs off without blocking the others. */
+export function startPushing({ store, services, userId }) {
+  const { database, callFunction } = services;
+  const limit = pLimit(MAX_CONCURRENT_PUSHES);
+  const queuedItemIds = new Set();
+  const retryTimeoutsByItemId = new Map();
+  let isStopped = false;
+
+  // A reply that arrives after sign-out, or after its dog was wiped, must not change the store.
+  function dispatchIfPending(item, action) {
+    if (!isStopped && item.id in store.getState().outbox) store.dispatch(action);
+  }
+
+  async function sendItem(item) {
+    const { op, dogId, collection, payload } = item;
+    if (op === "createDog") {
+      const { isDeleted } = await callFunction("createDog", { dog: payload });
+      if (isDeleted) dispatchIfPending(item, wipeDog(dogId, "accessLost"));
+    } else if (op === "deleteDog") {
+      await callFunction("deleteDog", { dogId });
+    } else {
+      await database.pushRecord({ dogId, collection, record: payload });
+    }
+  }
+
+  // A stale write and an expired session are denied too, so only a missing member document proves removal.
+  async function resolveDenial(item) {
+    const { dogId, collection, recordId } = item;
+    if (!(await database.hasMembership({ dogId, userId }))) {
+      dispatchIfPending(item, wipeDog(dogId, "accessLost"));
+      return;
+    }
+    const record = await database.getRecord({ dogId, collection, recordId });
+    if (record) dispatchIfPending(item, mergeRemoteRecords({ dogId, collection, records: [record] }));
+  }
+
+  async function sendAndAcknowledge(item) {
+    try {
+      await sendItem(item);
+      dispatchIfPending(item, pushAcknowledged(item));
+    } catch (error) {
+      if (error.code === "permission-denied" && !isDogOperation(item) && !isStopped)
+        await resolveDenial(item);
+      throw error;
+    }
+  }
+
+  function scheduleRetry(item, error) {
+    const isUnchanged = store.getState().outbox[item.id]?.payload === item.payload;
+    if (isStopped || !isUnchanged) return;
+    const retryItem = () => {
+      retryTimeoutsByItemId.delete(item.id);
+      flushOutbox();
+    };
+    retryTimeoutsByItemId.set(item.id, setTimeout(retryItem, getRetryDelayMs(item.tries + 1)));
+    store.dispatch(pushFailed({ item, isRefused: REFUSAL_CODES.includes(error.code) }));
+  }
+
+  async function pushItem(itemId) {
+    const item = store.getState().outbox[itemId];
+    if (item && canPush()) await sendAndAcknowledge(item).catch((error) => scheduleRetry(item, error));
+    queuedItemIds.delete(itemId);
+    // The record may have been edited while its push was in flight.
+    if (itemId in store.getState().outbox) flushOutbox();
+  }
+
+  function canPush() {
+    return !isStopped && selectIsOnline(store.getState());
+  }
+
+  function isReady(item) {
+    if (queuedItemIds.has(item.id) || retryTimeoutsByItemId.has(item.id)) return false;
+    return isDogOperation(item) || !selectIsDogOperationPending(store.getState(), item.dogId, "createDog");
+  }
+
+  function flushOutbox() {
+    if (!canPush()) return;
+    for (const item of selectOutboxItems(store.getState()).filter(isReady)) {
+      queuedItemIds.add(item.id);
+      limit(pushItem, item.id);
+    }
+  }
+
+  function clearRetryTimeouts() {
+    retryTimeoutsByItemId.forEach((timeout) => clearTimeout(timeout));
+    retryTimeoutsByItemId.clear();
+  }
+
+  const unsubscribe = subscribeToChanges(store, (state) => [state.outbox], flushOutbox);
+  flushOutbox();
+
+  return {
+    retryNow() {
+      clearRetryTimeouts();
+      store.dispatch(backOffReset());
+      flushOutbox();
+    },
+    stop() {
+      isStopped = true;
+      unsubscribe();
+      clearRetryTimeouts();
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { View } from "react-native";
+import { LOCALE_SETTINGS } from "./testFormatter";
+
+function FakeDateTimePicker(props) {
+  return <View testID="picker" {...props} />;
+}
+
+const createSubscribeMock = () => jest.fn(() => jest.fn());
+
+/** The device services that only screens use, as mocks. */
+export function createFakeDeviceServices() {
+  return {
+    appVersion: "1.0.0",
+    getLocaleSettings: () => LOCALE_SETTINGS,
+    subscribeToScreenReader: createSubscribeMock(),
+    keepScreenAwake: createSubscribeMock(),
+    hideSplashScreen: jest.fn(),
+    setNativeAppearance: jest.fn(),
+    openAppSettings: jest.fn(),
+    haptics: {
+      playSelection: jest.fn(),
+      playImpact: jest.fn(),
+      playSuccess: jest.fn(),
+      playError: jest.fn(),
+    },
+    pickPhoto: jest.fn(),
+    DateTimePicker: FakeDateTimePicker,
+  };
+}
