@@ -1,0 +1,43 @@
+import { StyleSheet, View } from "react-native";
+import { RADIUS } from "@/theme/metrics";
+import { useTheme } from "@/theme/useTheme";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { getToneColors } from "./tones";
+
+/** An inline message with an optional action. */
+export function Notice({ message, tone = "primary", icon, actionLabel, onAction }) {
+  const { backgroundColor, color } = getToneColors(useTheme().colors, tone);
+  const isError = tone === "danger";
+  return (
+    <View style={[styles.notice, { backgroundColor }]}>
+      <Icon
+        name={icon ?? (isError ? "alert-circle-outline" : "information-outline")}
+        size={18}
+        color={color}
+      />
+      <AppText
+        variant="secondary"
+        color={color}
+        role={isError ? "alert" : undefined}
+        aria-live="polite"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {actionLabel && <Button label={actionLabel} variant="text" color={color} isSmall onPress={onAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+});

@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/components/ui/Icon";
+import { LogScreen } from "@/screens/log/LogScreen";
+import { TodayScreen } from "@/screens/today/TodayScreen";
+import { useTheme } from "@/theme/useTheme";
+import { ROUTES } from "./routeNames";
+
+const Tabs = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 56;
+const TABS = [
+  { name: ROUTES.today, component: TodayScreen, icon: "paw-outline", focusedIcon: "paw" },
+  {
+    name: ROUTES.log,
+    component: LogScreen,
+    icon: "format-list-bulleted",
+    focusedIcon: "format-list-bulleted",
+  },
+];
+
+export function DogTabs() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+      }}
+    >
+      {TABS.map(({ name, component, icon, focusedIcon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? focusedIcon : icon}
+                size={25}
+                color={focused ? "primary" : "textSecondary"}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

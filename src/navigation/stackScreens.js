@@ -1,0 +1,39 @@
+import { SignInScreen } from "@/screens/auth/SignInScreen";
+import { WelcomeScreen } from "@/screens/auth/WelcomeScreen";
+import { DogFormScreen } from "@/screens/dogs/DogFormScreen";
+import { DogListScreen } from "@/screens/dogs/DogListScreen";
+import { EntryScreen } from "@/screens/entry/EntryScreen";
+import { DisplayNameScreen } from "@/screens/settings/DisplayNameScreen";
+import { PottyRoutineScreen } from "@/screens/settings/PottyRoutineScreen";
+import { SettingsScreen } from "@/screens/settings/SettingsScreen";
+import { SyncStatusScreen } from "@/screens/settings/SyncStatusScreen";
+import { TimerScreen } from "@/screens/timer/TimerScreen";
+import { DogTabs } from "./DogTabs";
+import { ROUTES } from "./routeNames";
+
+const MODAL = { presentation: "fullScreenModal", animation: "slide_from_bottom" };
+
+const SIGNED_OUT_SCREENS = [{ name: ROUTES.signIn, component: SignInScreen }];
+
+const DOG_SCREENS = [
+  { name: ROUTES.dogTabs, component: DogTabs },
+  { name: ROUTES.entry, component: EntryScreen, options: MODAL },
+  { name: ROUTES.timer, component: TimerScreen, options: MODAL },
+  { name: ROUTES.pottyRoutine, component: PottyRoutineScreen, options: MODAL },
+];
+
+const ACCOUNT_SCREENS = [
+  { name: ROUTES.dogList, component: DogListScreen },
+  { name: ROUTES.dogForm, component: DogFormScreen, options: MODAL },
+  { name: ROUTES.settings, component: SettingsScreen },
+  { name: ROUTES.syncStatus, component: SyncStatusScreen },
+  { name: ROUTES.displayName, component: DisplayNameScreen, options: MODAL },
+];
+
+/** The screens that exist at each stage from selectSessionStage. The first is that stage's home. */
+export const SCREENS_BY_STAGE = {
+  signedOut: SIGNED_OUT_SCREENS,
+  needsName: [{ name: ROUTES.welcome, component: WelcomeScreen }],
+  noDogSelected: ACCOUNT_SCREENS,
+  dogSelected: [...DOG_SCREENS, ...ACCOUNT_SCREENS],
+};

@@ -1,0 +1,23 @@
+import { AppText } from "@/components/ui/AppText";
+import { Screen } from "@/components/ui/Screen";
+import { DetailHeader } from "@/components/ui/ScreenHeader";
+import { useDog } from "@/hooks/useDog";
+import { useServices } from "@/hooks/useServices";
+import { AccountSettings } from "./AccountSettings";
+import { AppSettings } from "./AppSettings";
+import { DogSettings } from "./DogSettings";
+
+export function SettingsScreen() {
+  const dog = useDog();
+  const { appVersion } = useServices();
+  return (
+    <Screen header={<DetailHeader title="Settings" />}>
+      {dog && <DogSettings dog={dog} />}
+      <AppSettings />
+      <AccountSettings />
+      <AppText variant="secondary" align="center" style={{ paddingVertical: 8 }}>
+        Wagday {appVersion} keeps records. It gives no medical advice.
+      </AppText>
+    </Screen>
+  );
+}
