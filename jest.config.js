@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = ["d3-array", "internmap", "p-limit", "p-timeout", "yocto-queue"];
+const ES_MODULE_PACKAGES = ["d3-", "internmap", "p-limit", "p-timeout", "yocto-queue"];
 const REACT_NATIVE_PACKAGES = [
   "react-native",
   "@react-native",

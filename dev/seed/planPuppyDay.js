@@ -21,7 +21,7 @@ export function planPuppyDay({ random, maturity, wakeMin, nextWakeMin }) {
   }
 
   function addPee(startMin, accidentProbability = 0.02) {
-    if (isChosen(accidentProbability * (1.45 - maturity)))
+    if (isChosen(accidentProbability * (1.12 - maturity)))
       addEvent("accident", startMin + 12, { accidentKind: "pee" });
     else addEvent("pee", startMin);
   }

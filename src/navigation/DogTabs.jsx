@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/Icon";
 import { LogScreen } from "@/screens/log/LogScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
+import { TrendsScreen } from "@/screens/trends/TrendsScreen";
 import { useTheme } from "@/theme/useTheme";
 import { ROUTES } from "./routeNames";
 
@@ -17,6 +18,7 @@ const TABS = [
     icon: "format-list-bulleted",
     focusedIcon: "format-list-bulleted",
   },
+  { name: ROUTES.trends, component: TrendsScreen, icon: "chart-box-outline", focusedIcon: "chart-box" },
 ];
 
 export function DogTabs() {

@@ -8,6 +8,7 @@ import { PottyRoutineScreen } from "@/screens/settings/PottyRoutineScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { SyncStatusScreen } from "@/screens/settings/SyncStatusScreen";
 import { TimerScreen } from "@/screens/timer/TimerScreen";
+import { EvidenceScreen } from "@/screens/trends/EvidenceScreen";
 import { DogTabs } from "./DogTabs";
 import { ROUTES } from "./routeNames";
 
@@ -19,6 +20,7 @@ const DOG_SCREENS = [
   { name: ROUTES.dogTabs, component: DogTabs },
   { name: ROUTES.entry, component: EntryScreen, options: MODAL },
   { name: ROUTES.timer, component: TimerScreen, options: MODAL },
+  { name: ROUTES.evidence, component: EvidenceScreen },
   { name: ROUTES.pottyRoutine, component: PottyRoutineScreen, options: MODAL },
 ];
 

@@ -18,7 +18,7 @@ export const TYPOGRAPHY = {
   row: { fontSize: 15, lineHeight: 20, fontWeight: "600" },
   input: { fontSize: 16, fontWeight: "400" },
   body: { fontSize: 15, lineHeight: 22, fontWeight: "400" },
-  secondary: { fontSize: 13, lineHeight: 17, fontWeight: "400" },
+  secondary: { fontSize: 13, lineHeight: 17, fontWeight: "400", letterSpacing: 0 },
   control: { fontSize: 13, lineHeight: 17, fontWeight: "600" },
   label: { fontSize: 12, lineHeight: 16, fontWeight: "700", letterSpacing: 0.5, textTransform: "uppercase" },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: "700" },

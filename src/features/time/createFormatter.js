@@ -36,6 +36,11 @@ export function createFormatter({ timeZone, todayDate, is24HourClock, isMonthFir
     return `${hour % 12 || 12}:${minuteText} ${hour < 12 ? "AM" : "PM"}`;
   }
 
+  /** "17" or "5pm". */
+  function formatHour(hour) {
+    return is24HourClock ? padTwoDigits(hour) : `${hour % 12 || 12}${hour < 12 ? "am" : "pm"}`;
+  }
+
   /** Formats an "HH:mm" wall-clock time. */
   function formatTimeOfDay(time) {
     const [hour, minute] = time.split(":").map(Number);
@@ -92,6 +97,7 @@ export function createFormatter({ timeZone, todayDate, is24HourClock, isMonthFir
   return {
     is24HourClock,
     formatMinuteOfDay,
+    formatHour,
     formatTimeOfDay,
     formatTime,
     formatDate,

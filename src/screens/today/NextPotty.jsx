@@ -11,6 +11,7 @@ import { useQuickLog } from "@/hooks/logging/useQuickLog";
 import { useRepeatGuard } from "@/hooks/logging/useRepeatGuard";
 import { useFormatter, useNow } from "@/hooks/useClock";
 import { selectPottySuggestion } from "@/store/selectors/pottySelectors";
+import { HabitHint } from "./HabitHint";
 
 const RING_PROPS = { size: 76, strokeWidth: 8 };
 const MAX_RING_MINUTES = 120;
@@ -88,6 +89,7 @@ export function NextPotty({ dog }) {
             {formatDuration(countdown.minuteCount * MINUTE_MS)} past the suggested time
           </AppText>
         )}
+        <HabitHint dogId={dog.id} />
       </View>
     </View>
   );

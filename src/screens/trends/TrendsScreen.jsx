@@ -1,0 +1,71 @@
+import { useMemo, useState } from "react";
+import { useSelector } from "react-redux";
+import { ChipGroup } from "@/components/ui/Chip";
+import { Screen } from "@/components/ui/Screen";
+import { PageHeader } from "@/components/ui/ScreenHeader";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { SkeletonCards } from "@/components/ui/SkeletonCards";
+import {
+  createTrendPeriods,
+  MIN_LOGGED_DAY_COUNT,
+  RANGE_OPTIONS,
+} from "@/features/trends/createTrendPeriods";
+import { useDog } from "@/hooks/useDog";
+import { useRecentEntries } from "@/hooks/useRecentEntries";
+import { selectIsDogLoading } from "@/store/selectors/syncSelectors";
+import { createOptions } from "@/utils/createOptions";
+import { ActivitySection } from "./ActivitySection";
+import { HabitsSection } from "./HabitsSection";
+import { NotEnoughData } from "./NotEnoughData";
+import { PottySection } from "./PottySection";
+import { TrainingSection } from "./TrainingSection";
+
+const SECTIONS = {
+  potty: PottySection,
+  habits: HabitsSection,
+  activity: ActivitySection,
+  training: TrainingSection,
+};
+const SECTION_OPTIONS = createOptions({
+  potty: "Potty",
+  habits: "Habits",
+  activity: "Activity",
+  training: "Training",
+});
+
+function TrendsContent({ dog, section, dayCount }) {
+  const { days, entries } = useRecentEntries(dog.id, 2 * dayCount);
+  const periods = useMemo(() => createTrendPeriods({ entries, days }), [days, entries]);
+  const { loggedDayCount } = periods.current;
+  const Section = SECTIONS[section];
+  // Potty shows its success rate whatever the amount of data.
+  if (section !== "potty" && loggedDayCount < MIN_LOGGED_DAY_COUNT)
+    return <NotEnoughData loggedDayCount={loggedDayCount} />;
+  return <Section dog={dog} periods={periods} />;
+}
+
+/** params: { section? }. */
+export function TrendsScreen({ navigation, route }) {
+  const dog = useDog();
+  const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
+  const isLoading = useSelector((state) => selectIsDogLoading(state, dog.id));
+  const section = route.params?.section ?? "potty";
+
+  return (
+    <Screen
+      header={
+        <PageHeader title="Trends">
+          <SegmentedControl label="Range" options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
+        </PageHeader>
+      }
+    >
+      <ChipGroup
+        isScrollable
+        options={SECTION_OPTIONS}
+        value={section}
+        onChange={(value) => navigation.setParams({ section: value })}
+      />
+      {isLoading ? <SkeletonCards /> : <TrendsContent dog={dog} section={section} dayCount={dayCount} />}
+    </Screen>
+  );
+}
