@@ -44,6 +44,12 @@ service cloud.firestore {
       return value == null || isDate(value);
     }
 
+    // Phones key objects by id, so the name of an Object.prototype member would break another member's app.
+    function isRecordId(id) {
+      return id.matches('[A-Za-z0-9][A-Za-z0-9_:.-]{0,199}')
+        && !id.matches('constructor|hasOwnProperty|isPrototypeOf|propertyIsEnumerable|toLocaleString|toString|valueOf');
+    }
+
     // Last write wins, and syncedAt is the cursor that other phones download by.
     function isNewerWrite(data) {
       return isInstant(data.updatedAt)
@@ -84,7 +90,7 @@ service cloud.firestore {
       function isValidRecord(data, recordId, authorField, fields) {
         return hasExactFields(data, fields.concat(['id', 'dogId', authorField, 'updatedAt', 'deleted', 'syncedAt']))
           && data.id == recordId
-          && recordId.matches('[A-Za-z0-9][A-Za-z0-9_:.-]{0,199}')
+          && isRecordId(recordId)
           && data.dogId == dogId
           && data[authorField] == (resource == null ? request.auth.uid : resource.data[authorField])
           && data.deleted is bool

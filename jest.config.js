@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = ["d3-", "internmap", "p-limit", "p-timeout", "yocto-queue"];
+const ES_MODULE_PACKAGES = ["d3-", "internmap", "jose", "p-limit", "p-timeout", "yocto-queue"];
 const REACT_NATIVE_PACKAGES = [
   "react-native",
   "@react-native",
@@ -51,6 +51,6 @@ module.exports = {
     createNodeProject("unit"),
     createScreenProject("ios"),
     createScreenProject("android"),
-    createNodeProject("emulator"),
+    { ...createNodeProject("emulator"), setupFilesAfterEnv: ["<rootDir>/test/emulator/setup.js"] },
   ],
 };

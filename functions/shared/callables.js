@@ -27,4 +27,13 @@ function defineUserCallable({ schema, ...options }, handler) {
   });
 }
 
-module.exports = { defineUserCallable };
+/** Defines a callable that needs no sign-in. handler receives { input, ipAddress }. */
+function definePublicCallable({ schema, ...options }, handler) {
+  return onCall(options, ({ data, rawRequest }) => {
+    // Google's front end appends the peer's address. Earlier values in the header come from the client.
+    const ipAddress = rawRequest.get("x-forwarded-for")?.split(",").at(-1).trim() ?? "";
+    return handler({ input: parseInput(schema, data), ipAddress });
+  });
+}
+
+module.exports = { defineUserCallable, definePublicCallable };

@@ -5,6 +5,10 @@ function FakeDateTimePicker(props) {
   return <View testID="picker" {...props} />;
 }
 
+function FakeQrScanner(props) {
+  return <View testID="scanner" {...props} />;
+}
+
 const createSubscribeMock = () => jest.fn(() => jest.fn());
 
 /** The device services that only screens use, as mocks. */
@@ -24,6 +28,12 @@ export function createFakeDeviceServices() {
       playError: jest.fn(),
     },
     pickPhoto: jest.fn(),
+    subscribeToLinks: createSubscribeMock(),
+    copyText: jest.fn(),
+    readClipboardText: jest.fn(),
+    shareText: jest.fn(),
+    requestCameraPermission: async () => true,
+    QrScanner: FakeQrScanner,
     DateTimePicker: FakeDateTimePicker,
   };
 }

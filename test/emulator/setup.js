@@ -1,0 +1,3 @@
+import { disconnectFromEmulators } from "../fakes/connectToEmulators";
+
+afterAll(disconnectFromEmulators);
