@@ -38,6 +38,9 @@ export function createBrowserServices() {
     keepScreenAwake: () => doNothing,
     setNativeAppearance: doNothing,
     openAppSettings: doNothing,
+    shareText: (text) => navigator.clipboard.writeText(text),
+    // In a browser, expo-camera would load its QR decoder from a CDN.
+    requestCameraPermission: async () => false,
     DateTimePicker: BrowserDateTimePicker,
   };
 }

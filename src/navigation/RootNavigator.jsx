@@ -1,7 +1,7 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { ErrorScreen } from "@/components/ErrorScreen";
@@ -12,6 +12,7 @@ import { selectSelectedDogId } from "@/store/selectors/sessionSelectors";
 import { retrySync } from "@/store/thunks/syncThunks";
 import { useTheme } from "@/theme/useTheme";
 import { SCREENS_BY_STAGE } from "./stackScreens";
+import { useExternalRoutes } from "./useExternalRoutes";
 
 const Stack = createNativeStackNavigator();
 
@@ -24,10 +25,28 @@ function createNavigationTheme({ isDark, colors }) {
   };
 }
 
+function StageNavigator({ stage, navigationKey }) {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useExternalRoutes(navigationRef, isReady && (stage === "dogSelected" || stage === "noDogSelected"));
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={() => setIsReady(true)}>
+      <StatusBar style={theme.isDark ? "light" : "dark"} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {SCREENS_BY_STAGE[stage].map((screen) => (
+          <Stack.Screen key={screen.name} navigationKey={navigationKey} {...screen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
 export function RootNavigator() {
   const dispatch = useDispatch();
   const theme = useTheme();
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const { hideSplashScreen } = useServices();
   const { hideToast } = useToast();
   const stage = useSelector(selectSessionStage);
@@ -50,14 +69,5 @@ export function RootNavigator() {
       />
     );
   }
-  return (
-    <NavigationContainer theme={navigationTheme}>
-      <StatusBar style={theme.isDark ? "light" : "dark"} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {SCREENS_BY_STAGE[stage].map((screen) => (
-          <Stack.Screen key={screen.name} navigationKey={navigationKey} {...screen} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
-  );
+  return <StageNavigator stage={stage} navigationKey={navigationKey} />;
 }

@@ -2,6 +2,7 @@ export const ROUTES = {
   signIn: "SignIn",
   signInCode: "SignInCode",
   welcome: "Welcome",
+  newPassword: "NewPassword",
 
   dogTabs: "DogTabs",
   today: "Today",
@@ -26,6 +27,7 @@ export const ROUTES = {
   goodCitizenItem: "GoodCitizenItem",
   members: "Members",
   careNotes: "CareNotes",
+  careNotesForm: "CareNotesForm",
   pottyRoutine: "PottyRoutine",
   exportData: "ExportData",
 
@@ -37,6 +39,5 @@ export const ROUTES = {
   syncStatus: "SyncStatus",
   errorLog: "ErrorLog",
   displayName: "DisplayName",
-  password: "Password",
   deleteAccount: "DeleteAccount",
 };

@@ -1,9 +1,17 @@
+import { NewPasswordScreen } from "@/screens/auth/NewPasswordScreen";
+import { SignInCodeScreen } from "@/screens/auth/SignInCodeScreen";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
 import { WelcomeScreen } from "@/screens/auth/WelcomeScreen";
+import { CareNotesFormScreen } from "@/screens/dogs/CareNotesFormScreen";
+import { CareNotesScreen } from "@/screens/dogs/CareNotesScreen";
 import { DogFormScreen } from "@/screens/dogs/DogFormScreen";
 import { DogListScreen } from "@/screens/dogs/DogListScreen";
 import { EntryScreen } from "@/screens/entry/EntryScreen";
+import { JoinScreen } from "@/screens/members/JoinScreen";
+import { MembersScreen } from "@/screens/members/MembersScreen";
+import { DeleteAccountScreen } from "@/screens/settings/DeleteAccountScreen";
 import { DisplayNameScreen } from "@/screens/settings/DisplayNameScreen";
+import { ErrorLogScreen } from "@/screens/settings/ErrorLogScreen";
 import { PottyRoutineScreen } from "@/screens/settings/PottyRoutineScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { SyncStatusScreen } from "@/screens/settings/SyncStatusScreen";
@@ -14,7 +22,10 @@ import { ROUTES } from "./routeNames";
 
 const MODAL = { presentation: "fullScreenModal", animation: "slide_from_bottom" };
 
-const SIGNED_OUT_SCREENS = [{ name: ROUTES.signIn, component: SignInScreen }];
+const SIGNED_OUT_SCREENS = [
+  { name: ROUTES.signIn, component: SignInScreen },
+  { name: ROUTES.signInCode, component: SignInCodeScreen },
+];
 
 const DOG_SCREENS = [
   { name: ROUTES.dogTabs, component: DogTabs },
@@ -22,6 +33,9 @@ const DOG_SCREENS = [
   { name: ROUTES.timer, component: TimerScreen, options: MODAL },
   { name: ROUTES.evidence, component: EvidenceScreen },
   { name: ROUTES.pottyRoutine, component: PottyRoutineScreen, options: MODAL },
+  { name: ROUTES.members, component: MembersScreen },
+  { name: ROUTES.careNotes, component: CareNotesScreen },
+  { name: ROUTES.careNotesForm, component: CareNotesFormScreen, options: MODAL },
 ];
 
 const ACCOUNT_SCREENS = [
@@ -30,12 +44,16 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.settings, component: SettingsScreen },
   { name: ROUTES.syncStatus, component: SyncStatusScreen },
   { name: ROUTES.displayName, component: DisplayNameScreen, options: MODAL },
+  { name: ROUTES.join, component: JoinScreen, options: MODAL },
+  { name: ROUTES.errorLog, component: ErrorLogScreen },
+  { name: ROUTES.deleteAccount, component: DeleteAccountScreen },
 ];
 
 /** The screens that exist at each stage from selectSessionStage. The first is that stage's home. */
 export const SCREENS_BY_STAGE = {
   signedOut: SIGNED_OUT_SCREENS,
   needsName: [{ name: ROUTES.welcome, component: WelcomeScreen }],
+  needsPassword: [{ name: ROUTES.newPassword, component: NewPasswordScreen }],
   noDogSelected: ACCOUNT_SCREENS,
   dogSelected: [...DOG_SCREENS, ...ACCOUNT_SCREENS],
 };

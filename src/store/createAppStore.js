@@ -5,6 +5,7 @@ import { cursorsReducer } from "./slices/cursorsSlice";
 import { errorLogReducer } from "./slices/errorLogSlice";
 import { localDogStateReducer } from "./slices/localDogStateSlice";
 import { outboxReducer } from "./slices/outboxSlice";
+import { pendingRouteReducer } from "./slices/pendingRouteSlice";
 import { preferencesReducer } from "./slices/preferencesSlice";
 import { recordsReducer } from "./slices/recordsSlice";
 import { sessionReducer } from "./slices/sessionSlice";
@@ -21,6 +22,7 @@ const combinedReducer = combineReducers({
   outbox: outboxReducer,
   cursors: cursorsReducer,
   sync: syncReducer,
+  pendingRoute: pendingRouteReducer,
 });
 
 function rootReducer(state, action) {

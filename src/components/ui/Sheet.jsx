@@ -1,4 +1,5 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStyleHook } from "@/theme/useTheme";
@@ -11,15 +12,19 @@ import { AppText } from "./AppText";
 export function Sheet({ title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The Modal itself is not animated: iOS ignores a navigation that starts while one is animating out.
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top + SPACING.gutter }]}>
+      <Animated.View
+        entering={FadeIn.duration(160)}
+        style={[styles.scrim, { paddingTop: insets.top + SPACING.gutter }]}
+      >
         <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
         <ScrollView
           bounces={false}
@@ -32,7 +37,7 @@ export function Sheet({ title, onClose, children }) {
           </AppText>
           {children}
         </ScrollView>
-      </View>
+      </Animated.View>
     </Modal>
   );
 }

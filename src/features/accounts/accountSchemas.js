@@ -1,5 +1,9 @@
 import { object, string } from "yup";
 import { createRequiredTextSchema } from "@/features/forms/textSchemas";
+import { MINUTE_MS } from "@/features/time/timeUnits";
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const RESEND_DELAY_MS = MINUTE_MS;
 
 const EMAIL_MESSAGE = "Enter an email address, such as sam@example.com.";
 
@@ -29,4 +33,12 @@ export const passwordFormSchema = object({ password: newPasswordSchema });
 
 export function normalizeEmail(text) {
   return emailSchema.cast(text);
+}
+
+/** Takes the code from pasted text. A digit typed after a full code starts a new one. */
+export function normalizeSignInCode(text) {
+  const digits = /\b\d{6}\b/.exec(text)?.[0] ?? text.replace(/\D/g, "");
+  return digits.length > SIGN_IN_CODE_LENGTH
+    ? digits.slice(SIGN_IN_CODE_LENGTH, 2 * SIGN_IN_CODE_LENGTH)
+    : digits;
 }

@@ -3,6 +3,7 @@ const COMMON_MESSAGES = {
   "resource-exhausted": "Too many tries. Wait a little and try again.",
   "too-many-requests": "Too many tries. Wait a little and try again.",
   unauthenticated: "Your session has ended. Sign out, then sign in again.",
+  "unsynced-changes": "Some of what you logged hasn’t been sent yet. Let it sync first, then try again.",
   "storage-failed": "Some changes aren’t saved on this phone yet. Free up some space and try again.",
 };
 const DEFAULT_MESSAGE = "Something went wrong. Try again.";

@@ -1,28 +1,21 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { PasswordField } from "@/components/forms/PasswordField";
 import { TextField } from "@/components/forms/TextField";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { signInSchema, signUpSchema } from "@/features/accounts/accountSchemas";
+import { normalizeEmail, signInSchema, signUpSchema } from "@/features/accounts/accountSchemas";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
-import { createAccount, signInWithPassword } from "@/store/thunks/accountThunks";
+import { ROUTES } from "@/navigation/routeNames";
+import { selectPendingRoute } from "@/store/selectors/sessionSelectors";
+import { createAccount, requestSignInCode, signInWithPassword } from "@/store/thunks/accountThunks";
+import { AUTH_ERROR_MESSAGES, MISMATCH_MESSAGE } from "./authErrorMessages";
 import { AuthScreen } from "./AuthScreen";
 
-const MISMATCH_MESSAGE =
-  "That email and password don’t match an account. Check them, or create an account if you’re new.";
-// Which code Auth returns depends on the project's e-mail enumeration protection.
-const ERROR_MESSAGES = {
-  "invalid-credential": MISMATCH_MESSAGE,
-  "user-not-found": MISMATCH_MESSAGE,
-  "wrong-password": MISMATCH_MESSAGE,
-  "email-already-in-use": "This email already has an account. Sign in instead.",
-  "user-disabled": "This account has been switched off.",
-};
-
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const dispatch = useDispatch();
   const [isSignUp, setIsSignUp] = useState(false);
   const form = useSchemaForm({
@@ -32,8 +25,19 @@ export function SignInScreen() {
   const submission = useFormSubmit(
     form,
     (values) => dispatch(isSignUp ? createAccount(values) : signInWithPassword(values)),
-    ERROR_MESSAGES,
+    AUTH_ERROR_MESSAGES,
   );
+  const codeRequest = useAsyncAction(requestCode, AUTH_ERROR_MESSAGES);
+  const hasInvite = useSelector(selectPendingRoute)?.name === ROUTES.join;
+  const errorMessage = submission.errorMessage ?? codeRequest.errorMessage;
+
+  async function requestCode(params) {
+    submission.clearError();
+    form.clearErrors();
+    if (!(await form.trigger("email", { shouldFocus: true }))) return;
+    await dispatch(requestSignInCode(normalizeEmail(form.getValues("email"))));
+    navigation.navigate(ROUTES.signInCode, params);
+  }
 
   function toggleSignUp() {
     setIsSignUp(!isSignUp);
@@ -43,6 +47,12 @@ export function SignInScreen() {
 
   return (
     <AuthScreen title="Wagday" message="Your puppy’s day, one tap at a time">
+      {hasInvite && (
+        <Notice
+          icon="ticket-confirmation-outline"
+          message="Sign in or create an account to accept your invite."
+        />
+      )}
       {isSignUp && (
         <TextField
           control={form.control}
@@ -69,7 +79,7 @@ export function SignInScreen() {
         onSubmitEditing={() => form.setFocus("password")}
       />
       <PasswordField control={form.control} isNew={isSignUp} onSubmitEditing={submission.submit} />
-      {submission.errorMessage && <Notice tone="danger" message={submission.errorMessage} />}
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <Button
         label={isSignUp ? "Create account" : "Sign in"}
         isLoading={submission.isRunning}
@@ -78,12 +88,25 @@ export function SignInScreen() {
       {submission.errorMessage === MISMATCH_MESSAGE && (
         <Button label="Create an account with this email" variant="tonal" onPress={toggleSignUp} />
       )}
+      <Button
+        label="Email me a code instead"
+        variant="tonal"
+        isLoading={codeRequest.isRunning}
+        onPress={() => codeRequest.run({ isPasswordReset: false })}
+      />
       <View style={styles.links}>
         <Button
           label={isSignUp ? "I already have an account" : "Create an account"}
           variant="text"
           onPress={toggleSignUp}
         />
+        {!isSignUp && (
+          <Button
+            label="Forgot password?"
+            variant="text"
+            onPress={() => codeRequest.run({ isPasswordReset: true })}
+          />
+        )}
       </View>
     </AuthScreen>
   );

@@ -60,6 +60,13 @@ export function AppSettings() {
         ])}
         onPress={() => navigation.navigate(ROUTES.syncStatus)}
       />
+      <ListRow
+        icon="bug-outline"
+        iconColor="meal"
+        title="Crash reports"
+        subtitle={preferences.isErrorLogEnabled ? "Kept on this phone" : "Off"}
+        onPress={() => navigation.navigate(ROUTES.errorLog)}
+      />
     </RowGroup>
   );
 }

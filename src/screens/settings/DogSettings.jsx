@@ -7,7 +7,7 @@ import { useCalendar } from "@/hooks/useClock";
 import { useIsOwner } from "@/hooks/useDog";
 import { useWeightUnit } from "@/hooks/useWeightUnit";
 import { ROUTES } from "@/navigation/routeNames";
-import { joinDetails } from "@/utils/text";
+import { formatCount, joinDetails } from "@/utils/text";
 
 export function DogSettings({ dog }) {
   const navigation = useNavigation();
@@ -34,6 +34,26 @@ export function DogSettings({ dog }) {
         subtitle={`Every ${dog.pottyIntervalMin} min · usually ${dog.defaultPottyLocation}`}
         onPress={createOwnerLink(ROUTES.pottyRoutine)}
       />
+      <ListRow
+        icon="clipboard-text-outline"
+        iconColor="walk"
+        title="Care notes"
+        subtitle="Instructions for a sitter"
+        onPress={() => navigation.navigate(isOwner ? ROUTES.careNotesForm : ROUTES.careNotes)}
+      />
+      {isOwner && (
+        <ListRow
+          icon="account-multiple"
+          iconColor="training"
+          title="Members"
+          subtitle={
+            dog.memberIds.length > 1
+              ? `You and ${formatCount(dog.memberIds.length - 1, "caregiver")}`
+              : "Invite family, a sitter or a walker"
+          }
+          onPress={() => navigation.navigate(ROUTES.members)}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -5,6 +5,7 @@ import { useDog } from "@/hooks/useDog";
 import { useServices } from "@/hooks/useServices";
 import { AccountSettings } from "./AccountSettings";
 import { AppSettings } from "./AppSettings";
+import { DangerSettings } from "./DangerSettings";
 import { DogSettings } from "./DogSettings";
 
 export function SettingsScreen() {
@@ -15,6 +16,7 @@ export function SettingsScreen() {
       {dog && <DogSettings dog={dog} />}
       <AppSettings />
       <AccountSettings />
+      <DangerSettings dog={dog} />
       <AppText variant="secondary" align="center" style={{ paddingVertical: 8 }}>
         Wagday {appVersion} keeps records. It gives no medical advice.
       </AppText>

@@ -1,14 +1,21 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import DateTimePicker from "@react-native-community/datetimepicker";
+import { getStringAsync, setStringAsync } from "expo-clipboard";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { Appearance, Linking } from "react-native";
-import { subscribeToForeground, subscribeToNetwork, subscribeToScreenReader } from "./deviceEvents";
+import { Appearance, Linking, Share } from "react-native";
+import {
+  subscribeToForeground,
+  subscribeToLinks,
+  subscribeToNetwork,
+  subscribeToScreenReader,
+} from "./deviceEvents";
 import { getLocaleSettings } from "./getLocaleSettings";
 import { haptics } from "./haptics";
 import { keepScreenAwake } from "./keepScreenAwake";
 import { pickPhoto } from "./pickPhoto";
+import { QrScanner, requestCameraPermission } from "./QrScanner";
 
 /** Everything the app needs from the phone. */
 export function createDeviceServices() {
@@ -21,6 +28,7 @@ export function createDeviceServices() {
     subscribeToNetwork,
     subscribeToForeground,
     subscribeToScreenReader,
+    subscribeToLinks,
     hideSplashScreen,
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === "system" ? "auto" : appearance),
@@ -28,6 +36,11 @@ export function createDeviceServices() {
     haptics,
     keepScreenAwake,
     pickPhoto,
+    copyText: setStringAsync,
+    readClipboardText: getStringAsync,
+    shareText: (message) => Share.share({ message }),
+    requestCameraPermission,
+    QrScanner,
     DateTimePicker,
   };
 }

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { SINGLE_PARTITION_KEY } from "@/features/records/collections";
-import { getLiveRecords, selectRecord } from "./recordSelectors";
+import { getLiveRecords, selectRecord, selectRecords } from "./recordSelectors";
 import { selectSelectedDogId, selectUserId } from "./sessionSelectors";
 
 export function selectDog(state, dogId) {
@@ -36,3 +36,9 @@ export function selectMemberName(state, dogId, userId) {
 export function selectDogPhoto(state, dogId) {
   return selectRecord(state, dogId, "photo", "current")?.jpegBase64 ?? null;
 }
+
+/** (state, dogId): the members other than the owner. */
+export const selectCaregivers = createSelector(
+  [(state, dogId) => selectRecords(state, dogId, "members")],
+  (members) => members.filter((member) => member.role === "caregiver"),
+);

@@ -28,6 +28,7 @@ const outboxSlice = createSlice({
     outboxItemRemoved(state, { payload: itemId }) {
       delete state[itemId];
     },
+    outboxCleared: () => ({}),
     backOffReset(state) {
       for (const item of Object.values(state)) item.tries = 0;
     },
@@ -53,6 +54,6 @@ const outboxSlice = createSlice({
   },
 });
 
-export const { outboxLoaded, pushAcknowledged, pushFailed, outboxItemRemoved, backOffReset } =
+export const { outboxLoaded, pushAcknowledged, pushFailed, outboxItemRemoved, outboxCleared, backOffReset } =
   outboxSlice.actions;
 export const outboxReducer = outboxSlice.reducer;

@@ -3,11 +3,26 @@ import { dogWiped } from "@/store/actions";
 
 const sessionSlice = createSlice({
   name: "session",
-  initialState: { user: null, selectedDogId: null, hasDogList: false, lostDogNames: [] },
+  initialState: {
+    user: null,
+    selectedDogId: null,
+    hasDogList: false,
+    lostDogNames: [],
+    codeRequest: null,
+    passwordPrompt: null,
+  },
   reducers: {
     /** payload: { id, email, displayName }. */
     signedIn(state, { payload: user }) {
       state.user = user;
+    },
+    /** payload: { email, sentAt }. */
+    codeRequested(state, { payload }) {
+      state.codeRequest = payload;
+    },
+    /** payload: "forgotten", "replaced" or null. */
+    passwordPromptChanged(state, { payload }) {
+      state.passwordPrompt = payload;
     },
     displayNameChanged(state, { payload: displayName }) {
       state.user.displayName = displayName;
@@ -30,6 +45,13 @@ const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, displayNameChanged, dogSelected, dogListReceived, lostDogNoticeDismissed } =
-  sessionSlice.actions;
+export const {
+  signedIn,
+  codeRequested,
+  passwordPromptChanged,
+  displayNameChanged,
+  dogSelected,
+  dogListReceived,
+  lostDogNoticeDismissed,
+} = sessionSlice.actions;
 export const sessionReducer = sessionSlice.reducer;

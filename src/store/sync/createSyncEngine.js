@@ -15,13 +15,32 @@ function startUserSync(store, services) {
   const persister = startPersisting(store, userStorage);
   let workers = [];
   let unsubscribeFromAuth = null;
+  let isAuthConfirmed = false;
   let hasLoadFailed = false;
 
+  function startWorkers() {
+    if (!isAuthConfirmed || workers.length > 0) return;
+    workers = [startPushing({ store, services, userId }), startPulling({ store, services, userId })];
+  }
+
+  function stopWorkers() {
+    workers.forEach((worker) => worker.stop());
+    workers = [];
+  }
+
   function handleAuthUser(authUser) {
-    if (authUser?.id === userId && workers.length === 0) {
-      workers = [startPushing({ store, services, userId }), startPulling({ store, services, userId })];
-    }
+    isAuthConfirmed = authUser?.id === userId;
+    startWorkers();
     store.dispatch(handleAuthChange(authUser));
+  }
+
+  async function runWhilePaused(action) {
+    stopWorkers();
+    try {
+      await action();
+    } finally {
+      startWorkers();
+    }
   }
 
   async function loadAndConnect() {
@@ -57,13 +76,20 @@ function startUserSync(store, services) {
     unsubscribeFromNetwork();
     await loadPromise;
     unsubscribeFromAuth?.();
-    workers.forEach((worker) => worker.stop());
+    isAuthConfirmed = false;
+    stopWorkers();
     await persister.flush();
     await persister.stop();
     await services.database.close();
   }
 
-  return { retryNow, flushWrites: persister.flush, stop, clearSyncedData: userStorage.clearSyncedData };
+  return {
+    retryNow,
+    runWhilePaused,
+    flushWrites: persister.flush,
+    stop,
+    clearSyncedData: userStorage.clearSyncedData,
+  };
 }
 
 /** Runs storage and sync for whichever user is signed in. */
@@ -81,6 +107,8 @@ export function createSyncEngine(store, services) {
       if (shouldClearData) await stoppedSync?.clearSyncedData();
     },
     retryNow: () => userSync?.retryNow(),
+    /** Pauses sync while the user gives up access, so that sync does not report it as a removal. */
+    runWhilePaused: (action) => userSync.runWhilePaused(action),
     /** Resolves to false when the current state could not be stored. */
     flushWrites: async () => (userSync ? userSync.flushWrites() : true),
   };

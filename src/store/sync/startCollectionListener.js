@@ -20,8 +20,9 @@ function getLowerBound(state, dogId, collection) {
   return cursor ? { field: "syncedAt", value: cursor - CURSOR_OVERLAP_MS } : null;
 }
 
-export function startCollectionListener({ store, database, dogId, collection }) {
+export function startCollectionListener({ store, database, dogId, collection, handleDenial }) {
   return startListener({
+    handleDenial,
     subscribe(observer) {
       const lowerBound = getLowerBound(store.getState(), dogId, collection);
       return database.subscribeToRecords({ dogId, collection, lowerBound }, observer);

@@ -4,7 +4,7 @@ import { getRetryDelayMs } from "@/features/records/outboxItems";
  * Keeps one server subscription alive. subscribe({ onData, onError }) returns an unsubscribe function.
  * When the subscription fails or handleData rejects, it subscribes again with back-off.
  */
-export function startListener({ subscribe, handleData }) {
+export function startListener({ subscribe, handleData, handleDenial }) {
   let unsubscribe = null;
   let retryTimeout = null;
   let failureCount = 0;
@@ -27,10 +27,17 @@ export function startListener({ subscribe, handleData }) {
     }
   }
 
+  function receiveError(error) {
+    if (isStopped) return;
+    scheduleRetry();
+    // If handleDenial fails, the retry is denied too and calls it again.
+    if (error.code === "permission-denied") handleDenial?.().catch(scheduleRetry);
+  }
+
   function openSubscription() {
     clearTimeout(retryTimeout);
     retryTimeout = null;
-    unsubscribe = subscribe({ onData: receiveData, onError: scheduleRetry });
+    unsubscribe = subscribe({ onData: receiveData, onError: receiveError });
   }
 
   openSubscription();

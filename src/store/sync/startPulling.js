@@ -46,7 +46,13 @@ export function startPulling({ store, services: { database }, userId }) {
     }
     for (const dogId of dogIds.filter((id) => !listenersByDogId.has(id))) {
       const listeners = DOG_SUBCOLLECTIONS.map((collection) =>
-        startCollectionListener({ store, database, dogId, collection }),
+        startCollectionListener({
+          store,
+          database,
+          dogId,
+          collection,
+          handleDenial: () => wipeIfRemoved(dogId),
+        }),
       );
       listenersByDogId.set(dogId, listeners);
     }

@@ -12,3 +12,11 @@ export function logError(error) {
     );
   };
 }
+
+/** Logs an error that may end the app, and resolves once the log is stored. */
+export function logUncaughtError(error) {
+  return async (dispatch, getState, { persistor }) => {
+    dispatch(logError(error));
+    await persistor.flush();
+  };
+}

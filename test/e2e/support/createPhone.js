@@ -57,9 +57,9 @@ export async function createPhone(page) {
       await page.getByTestId("picker").fill(value);
       await tapButton("Done");
     },
-    async signIn({ email }) {
+    async signIn({ email, password = TEST_PASSWORD }) {
       await getField("Email").fill(email);
-      await getField("Password").fill(TEST_PASSWORD);
+      await getField("Password").fill(password);
       await tapButton("Sign in");
     },
     async openDog(name) {

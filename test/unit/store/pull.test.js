@@ -86,8 +86,18 @@ test("removal deletes the dog's records and cursors from the removed member's st
 test("a failed listener subscribes again on retryNow", () => {
   const subscribe = jest.fn(() => () => {});
   const listener = startListener({ subscribe, handleData: () => {} });
-  subscribe.mock.calls[0][0].onError();
+  subscribe.mock.calls[0][0].onError({ code: "unavailable" });
   listener.retryNow();
   listener.stop();
   expect(subscribe).toHaveBeenCalledTimes(2);
+});
+
+test("a denied listener wipes the dog once the server confirms the removal", async () => {
+  const { client } = await launchSyncedClient({ user: CAREGIVER });
+  const subscribeToRecords = jest.spyOn(client.services.database, "subscribeToRecords");
+  await client.relaunch();
+  jest.spyOn(client.services.database, "hasMembership").mockResolvedValue(false);
+  subscribeToRecords.mock.lastCall[1].onError({ code: "permission-denied" });
+  await client.flushWrites();
+  expect(client.select(selectLostDogNames)).toEqual(["Biscuit"]);
 });
