@@ -1,5 +1,6 @@
 import { getLocaleSettings } from "@/services/device/getLocaleSettings";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { createBrowserNotifier } from "./createBrowserNotifier";
 
 // Inter stands in for the phone's system font.
 const PAGE_STYLE = `
@@ -41,6 +42,7 @@ export function createBrowserServices() {
     shareText: (text) => navigator.clipboard.writeText(text),
     // In a browser, expo-camera would load its QR decoder from a CDN.
     requestCameraPermission: async () => false,
+    notifier: createBrowserNotifier(),
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -1,6 +1,7 @@
 import { addCalendarDays, getLocalDate } from "@/features/time/calendar";
 import { DAY_MS } from "@/features/time/timeUnits";
 import { seedDog, seedUser } from "./emulatorAdmin";
+import { generateCareRecords } from "./generateCareRecords";
 import { generateRoutine } from "./generateRoutine";
 import { TEST_USERS } from "./testLogins";
 
@@ -48,7 +49,11 @@ export async function seedHousehold({ owner, caregiver, now, timeZone }) {
     dayCount: 42,
     unloggedDayIndexes: [16, 17, 29],
   });
-  await seedDog({ dog: biscuit, members, records: routine });
+  await seedDog({
+    dog: biscuit,
+    members,
+    records: { ...routine, ...generateCareRecords({ ...context, dog: biscuit }) },
+  });
   await seedDog({
     dog: juno,
     members,

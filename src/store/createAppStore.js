@@ -1,6 +1,7 @@
 import { combineReducers, configureStore } from "@reduxjs/toolkit";
 import { persistReducer, persistStore } from "redux-persist";
 import { signedOut } from "./actions";
+import { startReminders } from "./reminders/startReminders";
 import { cursorsReducer } from "./slices/cursorsSlice";
 import { errorLogReducer } from "./slices/errorLogSlice";
 import { localDogStateReducer } from "./slices/localDogStateSlice";
@@ -8,6 +9,7 @@ import { outboxReducer } from "./slices/outboxSlice";
 import { pendingRouteReducer } from "./slices/pendingRouteSlice";
 import { preferencesReducer } from "./slices/preferencesSlice";
 import { recordsReducer } from "./slices/recordsSlice";
+import { remindersReducer } from "./slices/remindersSlice";
 import { sessionReducer } from "./slices/sessionSlice";
 import { syncReducer, syncStatusChanged } from "./slices/syncSlice";
 import { createSyncEngine } from "./sync/createSyncEngine";
@@ -22,6 +24,7 @@ const combinedReducer = combineReducers({
   outbox: outboxReducer,
   cursors: cursorsReducer,
   sync: syncReducer,
+  reminders: remindersReducer,
   pendingRoute: pendingRouteReducer,
 });
 
@@ -29,7 +32,10 @@ function rootReducer(state, action) {
   return combinedReducer(signedOut.match(action) ? { preferences: state.preferences } : state, action);
 }
 
-/** Creates the store and restores the stored session. Thunks receive the services, syncEngine and persistor. */
+/**
+ * Creates the store and restores the stored session. Thunks receive the services, syncEngine, persistor
+ * and reconcileReminders.
+ */
 export function createAppStore(services) {
   // redux-persist keeps the small slices in one key. The sync engine saves records, outbox and cursors.
   const persistConfig = {
@@ -50,5 +56,6 @@ export function createAppStore(services) {
   });
   extraArgument.syncEngine = createSyncEngine(store, services);
   extraArgument.persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  extraArgument.reconcileReminders = startReminders(store, services);
   return store;
 }

@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { LOCALE_SETTINGS } from "./testFormatter";
 
 function FakeDateTimePicker(props) {
   return <View testID="picker" {...props} />;
@@ -15,7 +14,6 @@ const createSubscribeMock = () => jest.fn(() => jest.fn());
 export function createFakeDeviceServices() {
   return {
     appVersion: "1.0.0",
-    getLocaleSettings: () => LOCALE_SETTINGS,
     subscribeToScreenReader: createSubscribeMock(),
     keepScreenAwake: createSubscribeMock(),
     hideSplashScreen: jest.fn(),

@@ -11,8 +11,10 @@ import {
 } from "@/store/selectors/syncSelectors";
 import { startSession } from "@/store/thunks/sessionThunks";
 import { createFakeNetwork } from "./createFakeNetwork";
+import { createFakeNotifier } from "./createFakeNotifier";
 import { createMemoryStorage } from "./createMemoryStorage";
 import { DOG_ID, parseUtc } from "./recordBuilders";
+import { LOCALE_SETTINGS } from "./testFormatter";
 
 const POLL_INTERVAL_MS = 5;
 const MAX_POLL_COUNT = 12_000;
@@ -36,6 +38,7 @@ export function createTestClient({
   user,
   remoteServices,
   storage = createMemoryStorage(),
+  notifier = createFakeNotifier(),
   isOnline = true,
   now = NOW,
 }) {
@@ -47,6 +50,8 @@ export function createTestClient({
     services: {
       ...network.wrapServices(remoteServices),
       storage,
+      notifier,
+      getLocaleSettings: () => LOCALE_SETTINGS,
       createId: randomUUID,
       getNow: () => client.now,
       subscribeToForeground: () => () => {},

@@ -1,5 +1,8 @@
 // Conventions: `at` is epoch milliseconds, `date` is "yyyy-MM-dd", `time` is "HH:mm", and a `day` is
 // { date, startAt, endAt } with an exclusive endAt.
+import { addMonths } from "date-fns/addMonths";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
 import { getUtcOffsetMs } from "./getUtcOffsetMs";
 import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from "./timeUnits";
 
@@ -46,6 +49,11 @@ export function getInstant(date, time, timeZone) {
 
 export function addCalendarDays(date, dayCount) {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** A day that the target month lacks becomes its last: 31 January plus one month is 28 February. */
+export function addCalendarMonths(date, monthCount) {
+  return formatISO(addMonths(parseISO(date), monthCount), { representation: "date" });
 }
 
 /** Returns the number of calendar days from fromDate to toDate; negative when toDate is earlier. */

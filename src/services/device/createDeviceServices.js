@@ -5,6 +5,7 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { Appearance, Linking, Share } from "react-native";
+import { createNotifier } from "./createNotifier";
 import {
   subscribeToForeground,
   subscribeToLinks,
@@ -34,6 +35,7 @@ export function createDeviceServices() {
       Appearance.setColorScheme(appearance === "system" ? "auto" : appearance),
     openAppSettings: () => Linking.openSettings(),
     haptics,
+    notifier: createNotifier(),
     keepScreenAwake,
     pickPhoto,
     copyText: setStringAsync,

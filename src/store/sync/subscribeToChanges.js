@@ -1,9 +1,11 @@
+import { shallowEqual } from "react-redux";
+
 /** Calls onChange when any value in the array that selectValues returns changes identity. */
 export function subscribeToChanges(store, selectValues, onChange) {
   let previousValues = selectValues(store.getState());
   return store.subscribe(() => {
     const values = selectValues(store.getState());
-    if (values.every((value, index) => value === previousValues[index])) return;
+    if (shallowEqual(values, previousValues)) return;
     previousValues = values;
     onChange();
   });

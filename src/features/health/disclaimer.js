@@ -1,0 +1,1 @@
+export const DISCLAIMER_TEXT = "Wagday keeps records. It gives no medical advice.";
