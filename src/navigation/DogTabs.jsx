@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/Icon";
+import { HealthScreen } from "@/screens/health/HealthScreen";
 import { LogScreen } from "@/screens/log/LogScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
 import { TrendsScreen } from "@/screens/trends/TrendsScreen";
@@ -19,6 +20,7 @@ const TABS = [
     focusedIcon: "format-list-bulleted",
   },
   { name: ROUTES.trends, component: TrendsScreen, icon: "chart-box-outline", focusedIcon: "chart-box" },
+  { name: ROUTES.health, component: HealthScreen, icon: "heart-outline", focusedIcon: "heart" },
 ];
 
 export function DogTabs() {

@@ -7,12 +7,19 @@ import { CareNotesScreen } from "@/screens/dogs/CareNotesScreen";
 import { DogFormScreen } from "@/screens/dogs/DogFormScreen";
 import { DogListScreen } from "@/screens/dogs/DogListScreen";
 import { EntryScreen } from "@/screens/entry/EntryScreen";
+import { AppointmentScreen } from "@/screens/health/AppointmentScreen";
+import { MedicalRecordScreen } from "@/screens/health/MedicalRecordScreen";
+import { VaccinationScreen } from "@/screens/health/VaccinationScreen";
+import { MedicationFormScreen } from "@/screens/medications/MedicationFormScreen";
+import { MedicationScreen } from "@/screens/medications/MedicationScreen";
+import { MedicationsScreen } from "@/screens/medications/MedicationsScreen";
 import { JoinScreen } from "@/screens/members/JoinScreen";
 import { MembersScreen } from "@/screens/members/MembersScreen";
 import { DeleteAccountScreen } from "@/screens/settings/DeleteAccountScreen";
 import { DisplayNameScreen } from "@/screens/settings/DisplayNameScreen";
 import { ErrorLogScreen } from "@/screens/settings/ErrorLogScreen";
 import { PottyRoutineScreen } from "@/screens/settings/PottyRoutineScreen";
+import { RemindersScreen } from "@/screens/settings/RemindersScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { SyncStatusScreen } from "@/screens/settings/SyncStatusScreen";
 import { TimerScreen } from "@/screens/timer/TimerScreen";
@@ -36,6 +43,12 @@ const DOG_SCREENS = [
   { name: ROUTES.members, component: MembersScreen },
   { name: ROUTES.careNotes, component: CareNotesScreen },
   { name: ROUTES.careNotesForm, component: CareNotesFormScreen, options: MODAL },
+  { name: ROUTES.vaccination, component: VaccinationScreen, options: MODAL },
+  { name: ROUTES.medicalRecord, component: MedicalRecordScreen, options: MODAL },
+  { name: ROUTES.appointment, component: AppointmentScreen, options: MODAL },
+  { name: ROUTES.medications, component: MedicationsScreen },
+  { name: ROUTES.medication, component: MedicationScreen },
+  { name: ROUTES.medicationForm, component: MedicationFormScreen, options: MODAL },
 ];
 
 const ACCOUNT_SCREENS = [
@@ -47,6 +60,7 @@ const ACCOUNT_SCREENS = [
   { name: ROUTES.join, component: JoinScreen, options: MODAL },
   { name: ROUTES.errorLog, component: ErrorLogScreen },
   { name: ROUTES.deleteAccount, component: DeleteAccountScreen },
+  { name: ROUTES.reminders, component: RemindersScreen },
 ];
 
 /** The screens that exist at each stage from selectSessionStage. The first is that stage's home. */

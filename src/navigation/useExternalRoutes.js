@@ -7,12 +7,13 @@ import { selectDog } from "@/store/selectors/dogSelectors";
 import { selectPendingRoute, selectSelectedDogId } from "@/store/selectors/sessionSelectors";
 import { routeHandled, routeRequested } from "@/store/slices/pendingRouteSlice";
 import { dogSelected } from "@/store/slices/sessionSlice";
+import { getReminderRoute } from "./getReminderRoute";
 import { ROUTES } from "./routeNames";
 
 /** Opens invite links and tapped notifications. One that arrives before canNavigate, as when signed out, waits. */
 export function useExternalRoutes(navigationRef, canNavigate) {
   const dispatch = useDispatch();
-  const { subscribeToLinks } = useServices();
+  const { subscribeToLinks, notifier } = useServices();
   const route = useSelector(selectPendingRoute);
   const selectedDogId = useSelector(selectSelectedDogId);
   const hasRouteDog = useSelector((state) => selectDog(state, route?.dogId) !== null);
@@ -24,6 +25,11 @@ export function useExternalRoutes(navigationRef, canNavigate) {
         if (code) dispatch(routeRequested({ name: ROUTES.join, params: { code } }));
       }),
     [dispatch, subscribeToLinks],
+  );
+
+  useEffect(
+    () => notifier.subscribeToTaps((id) => dispatch(routeRequested(getReminderRoute(id)))),
+    [dispatch, notifier],
   );
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { memo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GivenDoseRow } from "@/components/medications/GivenDoseRow";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { useFormatter } from "@/hooks/useClock";
@@ -24,8 +25,9 @@ const TimelineEntry = memo(function TimelineEntry({ entry, at, durationMs }) {
   const formatter = useFormatter();
   const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
   const isSplit = entry.endAt === null ? at > entry.startAt : durationMs < entry.endAt - entry.startAt;
-  const endText = entry.endAt === null ? "" : ` to ${formatter.formatTime(entry.endAt)}`;
-  const timeText = isSplit ? `From ${formatter.formatTime(entry.startAt)}${endText}` : null;
+  const startText = formatter.formatTime(entry.startAt);
+  const spanText =
+    entry.endAt === null ? `Since ${startText}` : `${startText} to ${formatter.formatTime(entry.endAt)}`;
 
   return (
     <View testID="timeline-entry" style={styles.row}>
@@ -39,7 +41,11 @@ const TimelineEntry = memo(function TimelineEntry({ entry, at, durationMs }) {
         </View>
       </View>
       <Card style={styles.card}>
-        <EntryRow entry={entry} durationMs={durationMs} timeText={timeText} />
+        {entry.mark ? (
+          <GivenDoseRow mark={entry.mark} />
+        ) : (
+          <EntryRow entry={entry} durationMs={durationMs} timeText={isSplit && spanText} />
+        )}
       </Card>
     </View>
   );

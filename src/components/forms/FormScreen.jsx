@@ -12,7 +12,7 @@ import { useServices } from "@/hooks/useServices";
 
 /**
  * A modal form with Save above the keyboard and a prompt before discarding changes. The screen closes
- * after onSave(values) or onDelete(); onSaved(result of onSave) replaces that. When onSave rejects, the
+ * after onSave(values) or onDelete(); onSaved(result) or onDeleted() replaces that. When onSave rejects, the
  * form stays open and shows the message for the error's code from errorMessages.
  */
 export function FormScreen({
@@ -24,6 +24,7 @@ export function FormScreen({
   onSaved,
   deleteLabel,
   onDelete,
+  onDeleted,
   children,
 }) {
   const navigation = useNavigation();
@@ -44,6 +45,7 @@ export function FormScreen({
   const leaveScreen = useEffectEvent(() => {
     if (exit.reason === "discarded") navigation.dispatch(blockedAction);
     else if (exit.reason === "saved" && onSaved) onSaved(exit.result);
+    else if (exit.reason === "deleted" && onDeleted) onDeleted();
     else navigation.goBack();
   });
 

@@ -8,9 +8,9 @@ export function useRepeatGuard(onPress) {
   const { getNow } = useServices();
   const lastPressAt = useRef(-Infinity);
 
-  return function handlePress() {
+  return function handlePress(...args) {
     if (Math.abs(getNow() - lastPressAt.current) < REPEAT_INTERVAL_MS) return;
     lastPressAt.current = getNow();
-    onPress();
+    onPress(...args);
   };
 }

@@ -15,6 +15,7 @@ import { getDay } from "@/features/time/calendar";
 import { useCalendar } from "@/hooks/useClock";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { ROUTES } from "@/navigation/routeNames";
+import { selectDoseLogMonths } from "@/store/selectors/doseSelectors";
 import { selectEntryMonths } from "@/store/selectors/entrySelectors";
 import { getLogPage } from "@/store/selectors/logSelectors";
 import { selectIsDogLoading } from "@/store/selectors/syncSelectors";
@@ -55,10 +56,12 @@ export function LogList({ dog, date, type, query, hasTotals, onClearFilters }) {
   const { today, timeZone, formatter } = useCalendar();
   const [minCount, setMinCount] = useState(PAGE_ENTRY_COUNT);
   const entryMonths = useFocusedSelector((state) => selectEntryMonths(state, dog.id));
+  const doseMonths = useFocusedSelector((state) => selectDoseLogMonths(state, dog.id));
   const day = useMemo(() => getDay(date, timeZone), [date, timeZone]);
   const { rows, hasMore } = useMemo(
-    () => getLogPage({ sources: [entryMonths], endAt: day.endAt, type, query, minCount, timeZone }),
-    [day, entryMonths, minCount, query, timeZone, type],
+    () =>
+      getLogPage({ sources: [entryMonths, doseMonths], endAt: day.endAt, type, query, minCount, timeZone }),
+    [day, doseMonths, entryMonths, minCount, query, timeZone, type],
   );
   const isDayEmpty = rows[0]?.date !== date;
   const emptyDayText = `${formatter.formatRelativeDate(date)}: ${type ? "none of these" : "nothing"} logged. Earlier days follow.`;

@@ -26,6 +26,13 @@ export function AppSettings() {
   return (
     <RowGroup label="This phone">
       <ListRow
+        icon="bell-outline"
+        iconColor="medication"
+        title="Reminders"
+        subtitle="Doses, vet visits and potty time"
+        onPress={() => navigation.navigate(ROUTES.reminders)}
+      />
+      <ListRow
         icon="theme-light-dark"
         iconColor="sleep"
         title="Appearance"

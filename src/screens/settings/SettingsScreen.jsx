@@ -1,3 +1,4 @@
+import { ReminderPermissionNotice } from "@/components/reminders/ReminderPermissionNotice";
 import { AppText } from "@/components/ui/AppText";
 import { Screen } from "@/components/ui/Screen";
 import { DetailHeader } from "@/components/ui/ScreenHeader";
@@ -13,6 +14,7 @@ export function SettingsScreen() {
   const { appVersion } = useServices();
   return (
     <Screen header={<DetailHeader title="Settings" />}>
+      <ReminderPermissionNotice showsDenial />
       {dog && <DogSettings dog={dog} />}
       <AppSettings />
       <AccountSettings />

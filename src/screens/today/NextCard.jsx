@@ -1,15 +1,81 @@
-import { StyleSheet } from "react-native";
-import { Card } from "@/components/ui/Card";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { useSelector } from "react-redux";
+import { DoseSheet } from "@/components/medications/DoseSheet";
+import { DOSE_STATUS_ICONS } from "@/components/medications/doseStatusIcons";
+import { Button } from "@/components/ui/Button";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { findNextAppointment } from "@/features/health/appointments";
+import { findCurrentDoses, isMarkableSoon } from "@/features/medications/findCurrentDoses";
+import { useRepeatGuard } from "@/hooks/logging/useRepeatGuard";
+import { useFormatter } from "@/hooks/useClock";
+import { useMarkDose } from "@/hooks/useMarkDose";
+import { useMedications } from "@/hooks/useMedications";
+import { ROUTES } from "@/navigation/routeNames";
+import { selectRecords } from "@/store/selectors/recordSelectors";
+import { joinDetails } from "@/utils/text";
 import { NextPotty } from "./NextPotty";
 
-export function NextCard({ dog }) {
+function NextDoseRow({ row, now, onMarkGiven }) {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { medication, dueAt, dose, status } = row;
+  const isMissed = status === "missed";
+
   return (
-    <Card style={styles.card}>
-      <NextPotty dog={dog} />
-    </Card>
+    <>
+      <ListRow
+        {...DOSE_STATUS_ICONS[status]}
+        title={medication.name}
+        subtitle={joinDetails([isMissed && "Missed", formatter.formatRecentTime(dueAt), dose])}
+        onPress={() => navigation.navigate(ROUTES.medication, { recordId: medication.id })}
+        controls={
+          isMarkableSoon(row, now) && (
+            <Button
+              label="Mark given"
+              aria-label={`Mark given ${medication.name}`}
+              variant="tonal"
+              isSmall
+              onPress={() => (isMissed ? setIsSheetOpen(true) : onMarkGiven(row))}
+            />
+          )
+        }
+      />
+      {isSheetOpen && <DoseSheet row={row} onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: 0, gap: 0 },
-});
+export function NextCard({ dog }) {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const markDose = useMarkDose();
+  const medicationQuery = useMedications(dog.id);
+  const { now } = medicationQuery;
+  const doseRows = useMemo(() => findCurrentDoses(medicationQuery), [medicationQuery]);
+  const appointment = useSelector((state) =>
+    findNextAppointment(selectRecords(state, dog.id, "appointments"), now),
+  );
+  // A marked row gives way to the next dose, which a double tap must not mark too.
+  const markGiven = useRepeatGuard((row) => markDose(row, "given"));
+
+  return (
+    <RowGroup>
+      <NextPotty dog={dog} />
+      {doseRows.map((row) => (
+        <NextDoseRow key={row.id} row={row} now={now} onMarkGiven={markGiven} />
+      ))}
+      {appointment && (
+        <ListRow
+          icon="stethoscope"
+          iconColor="appointment"
+          title={appointment.reason}
+          subtitle={formatter.formatDateTime(appointment.at)}
+          onPress={() => navigation.navigate(ROUTES.appointment, { recordId: appointment.id })}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,4 +1,5 @@
 import { useSelector } from "react-redux";
+import { ReminderPermissionNotice } from "@/components/reminders/ReminderPermissionNotice";
 import { DownloadProgressCard } from "@/components/sync/DownloadProgressCard";
 import { LostDogNotice } from "@/components/sync/LostDogNotice";
 import { SyncNotice } from "@/components/sync/SyncNotice";
@@ -29,6 +30,7 @@ export function TodayScreen() {
           <LastStrip dogId={dog.id} />
           <SyncNotice />
           <DaySoFarCard dog={dog} />
+          <ReminderPermissionNotice />
           <OverdueTimerPrompt dogId={dog.id} />
         </>
       )}

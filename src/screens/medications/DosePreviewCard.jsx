@@ -1,0 +1,59 @@
+import { useWatch } from "react-hook-form";
+import { DOSE_STATUS_ICONS } from "@/components/medications/doseStatusIcons";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { describeDoseStatus } from "@/features/medications/describeMedication";
+import { getUpcomingDoses } from "@/features/medications/getDoseTimeline";
+import { medicationFormSchema } from "@/features/medications/medicationFormSchema";
+import { getMedicationFields } from "@/features/medications/medicationFormValues";
+import { appendScheduleVersion } from "@/features/medications/scheduleVersions";
+import { useCalendar } from "@/hooks/useClock";
+import { capitalizeFirstLetter } from "@/utils/text";
+
+const UPCOMING_ROW_COUNT = 3;
+const scheduleSchema = medicationFormSchema.omit(["name", "dose"]);
+
+/** Today's and the next doses as they will be once the form is saved. It shows while the schedule is valid. */
+export function DosePreviewCard({ control, context }) {
+  const calendar = useCalendar();
+  const values = useWatch({ control });
+  if (!scheduleSchema.isValidSync(values, { context })) return null;
+
+  const { medication, markMonths, now } = context;
+  const fields = getMedicationFields(scheduleSchema.cast(values), context);
+  const draft = {
+    ...medication,
+    ...fields,
+    scheduleHistory: appendScheduleVersion(medication?.scheduleHistory ?? [], fields, now),
+  };
+  const { todayRows, upcomingRows } = getUpcomingDoses({
+    medication: draft,
+    markMonths,
+    today: calendar.today,
+    now,
+  });
+  const rows = [...todayRows, ...upcomingRows.slice(0, UPCOMING_ROW_COUNT)];
+
+  return (
+    <RowGroup label="Doses after saving">
+      {rows.map((row) => (
+        <ListRow
+          key={row.id}
+          {...DOSE_STATUS_ICONS[row.status]}
+          title={calendar.formatter.formatDateTime(row.dueAt)}
+          subtitle={
+            row.marks.length > 0 ? capitalizeFirstLetter(row.status) : describeDoseStatus(row, calendar)
+          }
+        />
+      ))}
+      {rows.length === 0 && (
+        <ListRow
+          icon="calendar-blank-outline"
+          iconColor="note"
+          title="No doses ahead"
+          subtitle={fields.active ? "The course has ended." : "This medication is paused."}
+        />
+      )}
+    </RowGroup>
+  );
+}
