@@ -27,6 +27,13 @@ function getBrowserLocaleSettings() {
   };
 }
 
+function downloadFile({ fileName, text }) {
+  Object.assign(document.createElement("a"), {
+    href: URL.createObjectURL(new Blob([text])),
+    download: fileName,
+  }).click();
+}
+
 const doNothing = () => {};
 
 /** Stand-ins for the device services that a browser lacks. */
@@ -40,6 +47,9 @@ export function createBrowserServices() {
     setNativeAppearance: doNothing,
     openAppSettings: doNothing,
     shareText: (text) => navigator.clipboard.writeText(text),
+    shareTextFile: downloadFile,
+    sharePdf: ({ fileName, html }) => downloadFile({ fileName: `${fileName}.html`, text: html }),
+    deleteSharedFiles: doNothing,
     // In a browser, expo-camera would load its QR decoder from a CDN.
     requestCameraPermission: async () => false,
     notifier: createBrowserNotifier(),

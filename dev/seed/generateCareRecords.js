@@ -3,6 +3,15 @@ import { appendScheduleVersion } from "@/features/medications/scheduleVersions";
 import { addCalendarDays, getInstant, getLocalDate } from "@/features/time/calendar";
 import { MINUTE_MS } from "@/features/time/timeUnits";
 
+const GOOD_CITIZEN_PROGRESS = [
+  ["friendlyStranger", "ready", -1],
+  ["politePetting", "ready", -4],
+  ["grooming", "practising", -3],
+  ["looseLeadWalk", "practising", 0],
+  ["sitDownStay", "ready", 0],
+  ["recall", "practising", -2],
+];
+
 /** Completes a medication that was entered at enteredAt and has not been edited. */
 export function createMedicationFields({ enteredAt, timeZone, ...scheduleFields }) {
   const fields = {
@@ -43,7 +52,7 @@ export function generateDoseMarks(medication, { authorIds, now }) {
   });
 }
 
-/** A 14-week-old puppy's health records, dated relative to `now`. */
+/** A 14-week-old puppy's health and good citizen records, dated relative to `now`. */
 export function generateCareRecords({ dog, authorIds, now, timeZone }) {
   const getDate = (dayOffset) => addCalendarDays(getLocalDate(now, timeZone), dayOffset);
   const getAt = (dayOffset, time) => getInstant(getDate(dayOffset), time, timeZone);
@@ -108,6 +117,16 @@ export function generateCareRecords({ dog, authorIds, now, timeZone }) {
         notes: "The vet cleaned it and gave us drops for ten days.",
       },
     ]),
+    cgc: createRecords(
+      "cgc",
+      GOOD_CITIZEN_PROGRESS.map(([itemKey, status, dayOffset]) => ({
+        id: itemKey,
+        itemKey,
+        status,
+        note: null,
+        lastPractisedOn: getDate(dayOffset),
+      })),
+    ),
     appointments: createRecords("appointment", [
       { ...appointment, at: getAt(-3, "09:20"), reason: "Ear check", status: "done" },
       { ...appointment, at: getAt(4, "15:30"), reason: "Booster visit", status: "upcoming" },

@@ -1,6 +1,7 @@
 import { useSelector } from "react-redux";
 import { selectIsOwner, selectMemberName, selectSelectedDog } from "@/store/selectors/dogSelectors";
 import { selectSelectedDogId } from "@/store/selectors/sessionSelectors";
+import { selectIsDogLoading } from "@/store/selectors/syncSelectors";
 
 /** The selected dog. It is null only on the screens that need no dog. */
 export function useDog() {
@@ -13,4 +14,8 @@ export function useIsOwner() {
 
 export function useMemberName(dogId, userId) {
   return useSelector((state) => selectMemberName(state, dogId, userId));
+}
+
+export function useIsDogLoading() {
+  return useSelector((state) => selectIsDogLoading(state, selectSelectedDogId(state)));
 }

@@ -4,6 +4,7 @@ import { Icon } from "@/components/ui/Icon";
 import { HealthScreen } from "@/screens/health/HealthScreen";
 import { LogScreen } from "@/screens/log/LogScreen";
 import { TodayScreen } from "@/screens/today/TodayScreen";
+import { TrainingScreen } from "@/screens/training/TrainingScreen";
 import { TrendsScreen } from "@/screens/trends/TrendsScreen";
 import { useTheme } from "@/theme/useTheme";
 import { ROUTES } from "./routeNames";
@@ -21,6 +22,7 @@ const TABS = [
   },
   { name: ROUTES.trends, component: TrendsScreen, icon: "chart-box-outline", focusedIcon: "chart-box" },
   { name: ROUTES.health, component: HealthScreen, icon: "heart-outline", focusedIcon: "heart" },
+  { name: ROUTES.training, component: TrainingScreen, icon: "medal-outline", focusedIcon: "medal" },
 ];
 
 export function DogTabs() {

@@ -10,6 +10,7 @@ import { EntryScreen } from "@/screens/entry/EntryScreen";
 import { AppointmentScreen } from "@/screens/health/AppointmentScreen";
 import { MedicalRecordScreen } from "@/screens/health/MedicalRecordScreen";
 import { VaccinationScreen } from "@/screens/health/VaccinationScreen";
+import { VetSummaryScreen } from "@/screens/health/VetSummaryScreen";
 import { MedicationFormScreen } from "@/screens/medications/MedicationFormScreen";
 import { MedicationScreen } from "@/screens/medications/MedicationScreen";
 import { MedicationsScreen } from "@/screens/medications/MedicationsScreen";
@@ -18,11 +19,16 @@ import { MembersScreen } from "@/screens/members/MembersScreen";
 import { DeleteAccountScreen } from "@/screens/settings/DeleteAccountScreen";
 import { DisplayNameScreen } from "@/screens/settings/DisplayNameScreen";
 import { ErrorLogScreen } from "@/screens/settings/ErrorLogScreen";
+import { ExportDataScreen } from "@/screens/settings/ExportDataScreen";
 import { PottyRoutineScreen } from "@/screens/settings/PottyRoutineScreen";
 import { RemindersScreen } from "@/screens/settings/RemindersScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { SyncStatusScreen } from "@/screens/settings/SyncStatusScreen";
 import { TimerScreen } from "@/screens/timer/TimerScreen";
+import { CommandScreen } from "@/screens/training/CommandScreen";
+import { GoodCitizenItemScreen } from "@/screens/training/GoodCitizenItemScreen";
+import { GoodCitizenScreen } from "@/screens/training/GoodCitizenScreen";
+import { PracticeScreen } from "@/screens/training/PracticeScreen";
 import { EvidenceScreen } from "@/screens/trends/EvidenceScreen";
 import { DogTabs } from "./DogTabs";
 import { ROUTES } from "./routeNames";
@@ -49,6 +55,12 @@ const DOG_SCREENS = [
   { name: ROUTES.medications, component: MedicationsScreen },
   { name: ROUTES.medication, component: MedicationScreen },
   { name: ROUTES.medicationForm, component: MedicationFormScreen, options: MODAL },
+  { name: ROUTES.vetSummary, component: VetSummaryScreen },
+  { name: ROUTES.practice, component: PracticeScreen, options: MODAL },
+  { name: ROUTES.command, component: CommandScreen },
+  { name: ROUTES.goodCitizen, component: GoodCitizenScreen },
+  { name: ROUTES.goodCitizenItem, component: GoodCitizenItemScreen, options: MODAL },
+  { name: ROUTES.exportData, component: ExportDataScreen },
 ];
 
 const ACCOUNT_SCREENS = [

@@ -52,6 +52,7 @@ export function createTestClient({
       storage,
       notifier,
       getLocaleSettings: () => LOCALE_SETTINGS,
+      deleteSharedFiles: () => {},
       createId: randomUUID,
       getNow: () => client.now,
       subscribeToForeground: () => () => {},

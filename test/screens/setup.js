@@ -7,3 +7,13 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+
+// The error boundary would otherwise hide a render error from a test that asserts only on the store.
+const consoleError = jest.spyOn(console, "error");
+afterEach(() => {
+  const caughtErrors = consoleError.mock.calls.filter(([message]) =>
+    String(message).startsWith("Caught error"),
+  );
+  consoleError.mockClear();
+  expect(caughtErrors.map(([, error]) => error)).toEqual([]);
+});

@@ -32,6 +32,17 @@ test("Settings", async ({ openDemo }) => {
   await phone.tapButton(/^Sync/);
   await captureScreen(phone, "settings-sync");
   await phone.tapButton("Back");
+  for (const [title, name] of Object.entries({
+    "Export my data": "export",
+    "Crash reports": "crash-reports",
+    "Delete account": "delete-account",
+    Reminders: "reminders",
+  })) {
+    await phone.tapButton(new RegExp(`^${title}`));
+    if (title === "Reminders") await phone.getSwitch("Potty time").click();
+    await captureScreen(phone, `settings-${name}`);
+    await phone.tapButton("Back");
+  }
   await phone.tapButton("Sign out");
   await captureScreen(phone, "settings-sign-out");
 });

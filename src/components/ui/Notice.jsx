@@ -33,11 +33,11 @@ export function Notice({ message, tone = "primary", icon, actionLabel, onAction 
 
 const styles = StyleSheet.create({
   notice: {
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.control,
     flexDirection: "row",
     alignItems: "center",
-    gap: 8,
+    gap: 6,
   },
   message: { flex: 1, paddingVertical: 10 },
 });

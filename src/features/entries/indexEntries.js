@@ -35,6 +35,7 @@ export function indexEntries(storedEntries, timerStops) {
   return {
     entries,
     runningTimers,
+    trainingSessions: entries.filter((entry) => entry.type === "training"),
     latestByType,
     lastEndAtByType,
     namesByField,

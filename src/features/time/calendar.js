@@ -18,6 +18,11 @@ export function getLocalTime(at, timeZone) {
   return new Date(getWallClockMs(at, timeZone)).toISOString().slice(11, 16);
 }
 
+/** "2027-01-08 11:06:00", which spreadsheets read as a date and time. */
+export function formatLocalTimestamp(at, timeZone) {
+  return new Date(getWallClockMs(at, timeZone)).toISOString().slice(0, 19).replace("T", " ");
+}
+
 export function getMinuteOfDay(at, timeZone) {
   return Math.floor((getWallClockMs(at, timeZone) % DAY_MS) / MINUTE_MS);
 }

@@ -1,14 +1,15 @@
 import { groups, mean, sum } from "d3-array";
+import { getLocalDate } from "@/features/time/calendar";
 import { getNameKey, normalizeName } from "@/utils/text";
 
 export const NO_COMMAND_LABEL = "No command";
 
-export function getSessionDurationMs(session) {
+function getSessionDurationMs(session) {
   return session.endAt === null ? 0 : session.endAt - session.startAt;
 }
 
 /** Sessions without a command share the key "". */
-export function getCommandKey(session) {
+function getCommandKey(session) {
   return getNameKey(session.command ?? "");
 }
 
@@ -30,4 +31,16 @@ export function groupSessionsByCommand(entries) {
     name: key ? normalizeName(sessions.at(-1).command) : NO_COMMAND_LABEL,
     sessions,
   }));
+}
+
+export function getRecentScores(sessions, count) {
+  return sessions
+    .map((session) => session.score)
+    .filter(Boolean)
+    .slice(-count);
+}
+
+export function describeLastPractice(sessions, { formatter, timeZone }) {
+  if (sessions.length === 0) return "Not practised yet";
+  return `Practised ${formatter.formatDatePhrase(getLocalDate(sessions.at(-1).startAt, timeZone))}`;
 }

@@ -63,7 +63,18 @@ export function HealthScreen({ navigation }) {
   };
 
   return (
-    <Screen header={<PageHeader title="Health">{isOwner && <IconButton {...addButtonProps} />}</PageHeader>}>
+    <Screen
+      header={
+        <PageHeader title="Health">
+          <IconButton
+            icon="export-variant"
+            label="Summary for the vet"
+            onPress={() => navigation.navigate(ROUTES.vetSummary)}
+          />
+          {isOwner && <IconButton {...addButtonProps} />}
+        </PageHeader>
+      }
+    >
       <MedicalDisclaimer />
       {isDownloading ? (
         <DownloadProgressCard dog={dog} />

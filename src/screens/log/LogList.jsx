@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
 import { DayTotals } from "@/components/entries/DayTotals";
 import { Timeline } from "@/components/entries/Timeline";
 import { SyncNotice } from "@/components/sync/SyncNotice";
@@ -13,19 +12,19 @@ import { SkeletonCards } from "@/components/ui/SkeletonCards";
 import { ENTRY_TYPES } from "@/features/entries/entryTypes";
 import { getDay } from "@/features/time/calendar";
 import { useCalendar } from "@/hooks/useClock";
+import { useIsDogLoading } from "@/hooks/useDog";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { ROUTES } from "@/navigation/routeNames";
 import { selectDoseLogMonths } from "@/store/selectors/doseSelectors";
 import { selectEntryMonths } from "@/store/selectors/entrySelectors";
 import { getLogPage } from "@/store/selectors/logSelectors";
-import { selectIsDogLoading } from "@/store/selectors/syncSelectors";
 import { SPACING } from "@/theme/metrics";
 
 const PAGE_ENTRY_COUNT = 60;
 
 function EmptyLog({ dog, isFiltered, onClearFilters }) {
   const navigation = useNavigation();
-  const isLoading = useSelector((state) => selectIsDogLoading(state, dog.id));
+  const isLoading = useIsDogLoading();
   if (isLoading) return <SkeletonCards />;
   if (isFiltered) {
     return (

@@ -54,6 +54,13 @@ export function DogSettings({ dog }) {
           onPress={() => navigation.navigate(ROUTES.members)}
         />
       )}
+      <ListRow
+        icon="export-variant"
+        iconColor="area"
+        title="Export my data"
+        subtitle="CSV or JSON"
+        onPress={() => navigation.navigate(ROUTES.exportData)}
+      />
     </RowGroup>
   );
 }

@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-import { useSelector } from "react-redux";
 import { ChipGroup } from "@/components/ui/Chip";
 import { Screen } from "@/components/ui/Screen";
 import { PageHeader } from "@/components/ui/ScreenHeader";
@@ -10,9 +9,8 @@ import {
   MIN_LOGGED_DAY_COUNT,
   RANGE_OPTIONS,
 } from "@/features/trends/createTrendPeriods";
-import { useDog } from "@/hooks/useDog";
+import { useDog, useIsDogLoading } from "@/hooks/useDog";
 import { useRecentEntries } from "@/hooks/useRecentEntries";
-import { selectIsDogLoading } from "@/store/selectors/syncSelectors";
 import { createOptions } from "@/utils/createOptions";
 import { ActivitySection } from "./ActivitySection";
 import { HabitsSection } from "./HabitsSection";
@@ -48,7 +46,7 @@ function TrendsContent({ dog, section, dayCount }) {
 export function TrendsScreen({ navigation, route }) {
   const dog = useDog();
   const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
-  const isLoading = useSelector((state) => selectIsDogLoading(state, dog.id));
+  const isLoading = useIsDogLoading();
   const section = route.params?.section ?? "potty";
 
   return (

@@ -17,6 +17,7 @@ import { haptics } from "./haptics";
 import { keepScreenAwake } from "./keepScreenAwake";
 import { pickPhoto } from "./pickPhoto";
 import { QrScanner, requestCameraPermission } from "./QrScanner";
+import { deleteSharedFiles, sharePdf, shareTextFile } from "./shareFiles";
 
 /** Everything the app needs from the phone. */
 export function createDeviceServices() {
@@ -41,6 +42,9 @@ export function createDeviceServices() {
     copyText: setStringAsync,
     readClipboardText: getStringAsync,
     shareText: (message) => Share.share({ message }),
+    shareTextFile,
+    sharePdf,
+    deleteSharedFiles,
     requestCameraPermission,
     QrScanner,
     DateTimePicker,

@@ -22,7 +22,7 @@ export function startSession(user) {
 
 /** Clears the user's local data. The outbox stays in storage and is sent at their next sign-in. */
 export function signOut() {
-  return async (dispatch, getState, { auth, syncEngine, persistor }) => {
+  return async (dispatch, getState, { auth, syncEngine, persistor, deleteSharedFiles }) => {
     const isStored = await syncEngine.flushWrites();
     const pendingCount = selectPendingCount(getState());
     if (!isStored && pendingCount > 0) {
@@ -35,6 +35,7 @@ export function signOut() {
     await auth.signOut();
     dispatch(signedOut());
     await persistor.flush();
+    deleteSharedFiles();
   };
 }
 

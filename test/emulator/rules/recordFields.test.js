@@ -1,4 +1,5 @@
 import { ENTRY_TYPES } from "@/features/entries/entryTypes";
+import { getGoodCitizenProgress } from "@/features/training/goodCitizen";
 import { getRecordPath, getVerdict, RECORD_BUILDERS, writeAs } from "./support";
 
 function createAsOwner(collection, changes) {
@@ -61,3 +62,10 @@ test.each(Object.keys(ENTRY_TYPES))("the app's entry type %s is allowed", async 
 test("a note of emoji that the form accepts is allowed", async () => {
   expect(await createAsOwner("entries", { note: "🐶".repeat(250) })).toBe("allowed");
 });
+
+test.each(getGoodCitizenProgress([]).items)(
+  "the app's good citizen item $itemKey is allowed",
+  async ({ itemKey }) => {
+    expect(await createAsOwner("cgc", { id: itemKey, itemKey })).toBe("allowed");
+  },
+);
