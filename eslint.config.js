@@ -73,5 +73,5 @@ module.exports = defineConfig([
     files: ["*.js", "{bench,dev,functions,plugins,scripts,test}/**"],
     languageOptions: { globals: globals.node },
   },
-  { files: ["test/**"], languageOptions: { globals: globals.jest } },
+  { files: ["test/**", "bench/screens/**"], languageOptions: { globals: globals.jest } },
 ]);

@@ -1,46 +1,45 @@
+import { greatest } from "d3-array";
 import { resolveTimerEnds } from "@/features/timers/resolveTimerEnds";
-import { isRunningTimer, isTimerType } from "./entryTypes";
+import { isRunningTimer, isTimerType, TIMER_TYPES } from "./entryTypes";
+import { findEntryIndex } from "./groupEntriesByDay";
 
 function compareByStart(first, second) {
   return first.startAt - second.startAt || (first.id < second.id ? -1 : 1);
 }
 
-/** True for a timer that ends no later than an earlier timer of its type, as a duplicate does. */
-function isCoveredBy(entry, earlierEntry) {
-  if (!earlierEntry || !isTimerType(entry.type)) return false;
-  if (entry.endAt === null || earlierEntry.endAt === null) return entry.endAt === earlierEntry.endAt;
-  return entry.endAt <= earlierEntry.endAt;
+function groupByType(entries) {
+  const entriesByType = {};
+  for (const entry of entries) (entriesByType[entry.type] ??= []).push(entry);
+  return entriesByType;
 }
 
-function moveToEnd(names, name) {
-  names.delete(name);
-  names.add(name);
+/** The latest timer is the one that ends last. Of duplicates that end together, it is the one that started first. */
+function findLatestEntry(entries, type) {
+  return isTimerType(type) ? greatest(entries, (timer) => timer.endAt ?? Infinity) : entries.at(-1);
 }
 
 /** Resolves and sorts one month's entries, and summarises them so that queries can skip the month. */
 export function indexEntries(storedEntries, timerStops) {
   const entries = resolveTimerEnds(storedEntries, timerStops).sort(compareByStart);
-  const runningTimers = entries.filter(isRunningTimer);
-  const latestByType = {};
-  const lastEndAtByType = {};
-  const namesByField = { command: new Set(), areaName: new Set() };
-  let endAt = runningTimers.length > 0 ? Infinity : -Infinity;
-  for (const entry of entries) {
-    if (!isCoveredBy(entry, latestByType[entry.type])) latestByType[entry.type] = entry;
-    if (entry.endAt > (lastEndAtByType[entry.type] ?? 0)) lastEndAtByType[entry.type] = entry.endAt;
-    if (entry.command) moveToEnd(namesByField.command, entry.command);
-    if (entry.areaName) moveToEnd(namesByField.areaName, entry.areaName);
-    endAt = Math.max(endAt, entry.endAt ?? entry.startAt);
-  }
+  const entriesByType = groupByType(entries);
+  const runningTimers = TIMER_TYPES.flatMap(
+    (type) => entriesByType[type]?.filter((timer) => timer.endAt === null) ?? [],
+  ).sort(compareByStart);
+  const longestMs = entries.reduce(
+    (durationMs, { startAt, endAt }) => (endAt - startAt > durationMs ? endAt - startAt : durationMs),
+    0,
+  );
   return {
     entries,
+    entriesByType,
     runningTimers,
-    trainingSessions: entries.filter((entry) => entry.type === "training"),
-    latestByType,
-    lastEndAtByType,
-    namesByField,
+    longestMs,
+    latestByType: Object.fromEntries(
+      Object.keys(entriesByType).map((type) => [type, findLatestEntry(entriesByType[type], type)]),
+    ),
     startAt: entries[0]?.startAt ?? Infinity,
-    endAt,
+    // No entry of the month lasts beyond this.
+    endAt: runningTimers.length > 0 ? Infinity : (entries.at(-1)?.startAt ?? -Infinity) + longestMs,
   };
 }
 
@@ -49,4 +48,14 @@ export function overlapsRange(entry, startAt, endAt) {
   if (entry.startAt >= endAt) return false;
   if (entry.startAt >= startAt) return true;
   return entry.endAt === null ? isRunningTimer(entry) : entry.endAt > startAt;
+}
+
+/** The entries of an indexed month that overlap [startAt, endAt), found by binary search. */
+export function findEntriesInRange({ entries, runningTimers, longestMs }, startAt, endAt) {
+  const earliestStartAt = Math.min(startAt - longestMs, runningTimers[0]?.startAt ?? Infinity);
+  const startIndex = findEntryIndex(entries, startAt);
+  const earlierEntries = entries.slice(findEntryIndex(entries, earliestStartAt), startIndex);
+  return earlierEntries
+    .filter((entry) => overlapsRange(entry, startAt, endAt))
+    .concat(entries.slice(startIndex, findEntryIndex(entries, endAt)));
 }

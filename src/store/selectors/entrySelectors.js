@@ -2,8 +2,8 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { groups } from "d3-array";
 import { isRunningTimer } from "@/features/entries/entryTypes";
-import { getNameSuggestions } from "@/features/entries/getNameSuggestions";
-import { indexEntries, overlapsRange } from "@/features/entries/indexEntries";
+import { findEntriesInRange, indexEntries } from "@/features/entries/indexEntries";
+import { getNameSuggestions, listUsedNames } from "@/features/entries/nameSuggestions";
 import { addMonthsToKey, getMonthKey } from "@/features/records/collections";
 import { HOUR_MS, MINUTE_MS } from "@/features/time/timeUnits";
 import { selectIsOwner } from "./dogSelectors";
@@ -52,7 +52,7 @@ export const selectEntryMonths = createSelector(
 // Memoised on the months that the range touches, so a change in another month keeps the result's identity.
 const getRangeReader = weakMapMemoize((...months) =>
   weakMapMemoize((startAt, endAt) =>
-    months.flatMap((month) => month.entries.filter((entry) => overlapsRange(entry, startAt, endAt))),
+    [].concat(...months.map((month) => findEntriesInRange(month, startAt, endAt))),
   ),
 );
 
@@ -115,10 +115,16 @@ export function selectSimilarEntry(state, entry) {
   return selectNearbyEntries(state, entry).findLast(isSimilar) ?? null;
 }
 
+const getMonthNames = weakMapMemoize((month, field) => listUsedNames(month.entriesByType, field));
+
 /** (state, dogId, field): the result of getNameSuggestions. */
 export const selectNameSuggestions = createSelector(
   [selectEntryMonths, (state, dogId, field) => field],
-  getNameSuggestions,
+  (months, field) =>
+    getNameSuggestions(
+      [...months].reverse().flatMap((month) => getMonthNames(month, field)),
+      field,
+    ),
 );
 
 export function selectCanEditEntry(state, entry) {

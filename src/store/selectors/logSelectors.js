@@ -8,9 +8,8 @@ import { createSearchIndex, normalizeSearchText, searchEntries } from "@/feature
 const getSearchIndex = weakMapMemoize((month) => createSearchIndex(month.entries));
 
 function getMatchingEntries(month, type, words) {
-  if (type && !month.latestByType[type]) return [];
-  const entries = words.length > 0 ? searchEntries(getSearchIndex(month), words) : month.entries;
-  return type ? entries.filter((entry) => entry.type === type) : entries;
+  if (words.length === 0) return type ? (month.entriesByType[type] ?? []) : month.entries;
+  return searchEntries(getSearchIndex(month), words).filter((entry) => !type || entry.type === type);
 }
 
 /**

@@ -14,7 +14,7 @@ const getLastStopTimes = weakMapMemoize((stopPartition) =>
 );
 
 const getMonthLongestMs = weakMapMemoize((month, type) =>
-  getLongestDurationMs({ entries: month.entries, type }),
+  getLongestDurationMs({ entries: month.entriesByType[type] ?? [], type }),
 );
 
 function selectLastStopAt(state, dogId, type) {
@@ -30,8 +30,9 @@ function selectLastStopAt(state, dogId, type) {
  * because the earlier stop would then end it.
  */
 export function selectPreviousTimerEndAt(state, dogId, type) {
-  const month = selectEntryMonths(state, dogId).findLast(({ lastEndAtByType }) => lastEndAtByType[type]);
-  return Math.max(month?.lastEndAtByType[type] ?? 0, selectLastStopAt(state, dogId, type));
+  const getLastEndAt = (month) => max(month.entriesByType[type] ?? [], (timer) => timer.endAt);
+  const lastMonth = selectEntryMonths(state, dogId).findLast(getLastEndAt);
+  return Math.max(lastMonth ? getLastEndAt(lastMonth) : 0, selectLastStopAt(state, dogId, type));
 }
 
 /** Returns the running timer of the type, or else the last one, or null. */
