@@ -5,11 +5,22 @@ const STORAGE_KEY = "wagday/v1/reminders";
  * { [id]: signature } for what it scheduled, and calls the notifier only for differences.
  */
 export function createReconciler({ notifier, storage, onError }) {
-  const saveSignatures = (signatures) =>
-    storage.setItem(STORAGE_KEY, JSON.stringify(signatures)).catch(onError);
+  // Read once, so that a failed write does not lose track of what is scheduled.
+  let signatures = null;
+
+  async function readSignatures() {
+    try {
+      return JSON.parse(await storage.getItem(STORAGE_KEY)) ?? {};
+    } catch (error) {
+      onError(error);
+      return {};
+    }
+  }
+
+  const saveSignatures = () => storage.setItem(STORAGE_KEY, JSON.stringify(signatures)).catch(onError);
 
   return async function reconcile(reminders, isExact) {
-    const signatures = JSON.parse(await storage.getItem(STORAGE_KEY)) ?? {};
+    signatures ??= await readSignatures();
     // Android fixes an alarm's exactness when it is scheduled, so a change of that permission reschedules all.
     const getSignature = ({ at, title, body }) => JSON.stringify([at, title, body, isExact]);
     const staleIds = Object.keys(signatures).filter(
@@ -32,9 +43,9 @@ export function createReconciler({ notifier, storage, onError }) {
 
     // A null signature means "unknown": after an interruption, the id is scheduled or cancelled again.
     for (const id of [...staleIds, ...changedReminders.map((reminder) => reminder.id)]) signatures[id] = null;
-    await saveSignatures(signatures);
+    await saveSignatures();
     await Promise.all(staleIds.map((id) => cancelReminder(id).catch(onError)));
     await Promise.all(changedReminders.map((reminder) => scheduleReminder(reminder).catch(onError)));
-    await saveSignatures(signatures);
+    await saveSignatures();
   };
 }

@@ -12,6 +12,7 @@ import {
 } from "@/store/thunks/reminderThunks";
 import { signOut } from "@/store/thunks/sessionThunks";
 import { createFakeNotifier } from "../../fakes/createFakeNotifier";
+import { createMemoryStorage } from "../../fakes/createMemoryStorage";
 import { NOW } from "../../fakes/createTestClient";
 import {
   buildAppointment,
@@ -164,4 +165,20 @@ test("a reminder that failed to schedule is tried again", async () => {
   await client.dispatch(requestNotificationPermission());
   await client.dispatch(refreshReminders());
   expect(await getScheduled(client)).toHaveLength(1);
+});
+
+test("reminders are scheduled when the stored list of them is unreadable", async () => {
+  const storage = createMemoryStorage([["wagday/v1/reminders", '{"truncated']]);
+  const { client } = await launchSyncedClient({ records: ONE_DOSE_RECORDS, storage });
+  expect(await getScheduled(client)).toHaveLength(1);
+});
+
+test("a reminder that was scheduled while the storage was full is cancelled with its dose", async () => {
+  const { client } = await launchSyncedClient({ records: ONE_DOSE_RECORDS });
+  await client.dispatch((dispatch, getState, { persistor }) => persistor.flush());
+  client.storage.remainingWriteCount = 0;
+  client.dispatch(saveMedication(DOG_ID, { id: ONE_DOSE.id, times: ["17:50"] }));
+  await client.dispatch(refreshReminders());
+  client.dispatch(saveMedication(DOG_ID, { id: ONE_DOSE.id, active: false }));
+  expect(await getScheduled(client)).toEqual([]);
 });
