@@ -28,10 +28,15 @@ export function saveTimerStop({ timers, stoppedAt }) {
   };
 }
 
-/** Stops the running timer of the type and its duplicates. Returns the stop, or null when none is running. */
+/**
+ * Stops the running timer of the type and its duplicates. A timer that started after a given stoppedAt is not
+ * a duplicate, and keeps running. Returns the stop, or null when there is nothing to stop.
+ */
 export function stopTimer({ dogId, type, stoppedAt }) {
   return (dispatch, getState, { getNow }) => {
-    const timers = selectRunningEntries(getState(), dogId).filter((entry) => entry.type === type);
+    const timers = selectRunningEntries(getState(), dogId).filter(
+      (entry) => entry.type === type && entry.startAt < (stoppedAt ?? Infinity),
+    );
     return timers.length > 0 ? dispatch(saveTimerStop({ timers, stoppedAt: stoppedAt ?? getNow() })) : null;
   };
 }

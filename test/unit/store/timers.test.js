@@ -98,3 +98,10 @@ test("a stop ends a duplicate timer that started in the previous month", async (
   await client.waitUntilSynced();
   expect(client.getEntries().map((entry) => entry.endAt)).toEqual([client.now, client.now]);
 });
+
+test("correcting a forgotten timer's end leaves a timer that started after that end running", async () => {
+  const entries = [buildEntry("crate", NOW - DAY_MS), buildEntry("crate", NOW - MINUTE_MS)];
+  const { client } = await launchSyncedClient({ records: { entries } });
+  client.dispatch(stopTimer({ ...CRATE, stoppedAt: NOW - 23 * HOUR_MS }));
+  expect(client.select(selectRunningTimers, DOG_ID)).toEqual([entries[1]]);
+});
