@@ -7,6 +7,7 @@ import { startListener } from "./startListener";
 
 // syncedAt is not commit order, so each query reaches back before the cursor.
 const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
+const MAX_RETAINED_RECORD_COUNT = 1000;
 
 /** Returns the query's lower bound as { field, value }, or null for the whole collection. */
 function getLowerBound(state, dogId, collection) {
@@ -21,10 +22,11 @@ function getLowerBound(state, dogId, collection) {
 }
 
 export function startCollectionListener({ store, database, dogId, collection, handleDenial }) {
-  return startListener({
+  let lowerBound = null;
+  const listener = startListener({
     handleDenial,
     subscribe(observer) {
-      const lowerBound = getLowerBound(store.getState(), dogId, collection);
+      lowerBound = getLowerBound(store.getState(), dogId, collection);
       return database.subscribeToRecords({ dogId, collection, lowerBound }, observer);
     },
     handleData({ records, syncedAt }) {
@@ -34,6 +36,9 @@ export function startCollectionListener({ store, database, dogId, collection, ha
           : mergeRemoteRecords({ dogId, collection, records }),
       );
       store.dispatch(cursorAdvanced({ dogId, collection, syncedAt }));
+      // The SDK keeps a query's documents in memory, and delivers them all again after each reconnect.
+      if (!lowerBound && syncedAt > 0 && records.length > MAX_RETAINED_RECORD_COUNT) listener.resubscribe();
     },
   });
+  return listener;
 }

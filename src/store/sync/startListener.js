@@ -47,6 +47,10 @@ export function startListener({ subscribe, handleData, handleDenial }) {
       failureCount = 0;
       if (retryTimeout) openSubscription();
     },
+    resubscribe() {
+      unsubscribe();
+      openSubscription();
+    },
     stop() {
       isStopped = true;
       clearTimeout(retryTimeout);

@@ -13,12 +13,15 @@ import { subscribeToChanges } from "./subscribeToChanges";
 const MAX_CONCURRENT_PUSHES = 10;
 const REFUSAL_CODES = ["permission-denied", "invalid-argument"];
 
+/** Back-off applies to one version of a record, so a later edit is pushed at once. */
+const getVersionKey = (item) => `${item.id}@${item.payload.updatedAt}`;
+
 /** Sends outbox items while the phone is online. A failed item backs off without blocking the others. */
 export function startPushing({ store, services, userId }) {
   const { database, callFunction } = services;
   const limit = pLimit(MAX_CONCURRENT_PUSHES);
   const queuedItemIds = new Set();
-  const retryTimeoutsByItemId = new Map();
+  const retryTimeoutsByVersion = new Map();
   let isStopped = false;
 
   // A reply that arrives after sign-out, or after its dog was wiped, must not change the store.
@@ -64,10 +67,10 @@ export function startPushing({ store, services, userId }) {
     const isUnchanged = store.getState().outbox[item.id]?.payload === item.payload;
     if (isStopped || !isUnchanged) return;
     const retryItem = () => {
-      retryTimeoutsByItemId.delete(item.id);
+      retryTimeoutsByVersion.delete(getVersionKey(item));
       flushOutbox();
     };
-    retryTimeoutsByItemId.set(item.id, setTimeout(retryItem, getRetryDelayMs(item.tries + 1)));
+    retryTimeoutsByVersion.set(getVersionKey(item), setTimeout(retryItem, getRetryDelayMs(item.tries + 1)));
     store.dispatch(pushFailed({ item, isRefused: REFUSAL_CODES.includes(error.code) }));
   }
 
@@ -84,7 +87,7 @@ export function startPushing({ store, services, userId }) {
   }
 
   function isReady(item) {
-    if (queuedItemIds.has(item.id) || retryTimeoutsByItemId.has(item.id)) return false;
+    if (queuedItemIds.has(item.id) || retryTimeoutsByVersion.has(getVersionKey(item))) return false;
     return isDogOperation(item) || !selectIsDogOperationPending(store.getState(), item.dogId, "createDog");
   }
 
@@ -97,8 +100,8 @@ export function startPushing({ store, services, userId }) {
   }
 
   function clearRetryTimeouts() {
-    retryTimeoutsByItemId.forEach((timeout) => clearTimeout(timeout));
-    retryTimeoutsByItemId.clear();
+    retryTimeoutsByVersion.forEach((timeout) => clearTimeout(timeout));
+    retryTimeoutsByVersion.clear();
   }
 
   const unsubscribe = subscribeToChanges(store, (state) => [state.outbox], flushOutbox);

@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { DAY_MS, MINUTE_MS } from "@/features/time/timeUnits";
 import { selectMemberName } from "@/store/selectors/dogSelectors";
 import { selectPartitions } from "@/store/selectors/recordSelectors";
@@ -6,7 +7,7 @@ import { startListener } from "@/store/sync/startListener";
 import { logEntry, updateEntry } from "@/store/thunks/entryThunks";
 import { mergeRemoteRecords } from "@/store/thunks/syncThunks";
 import { NOW, waitUntil } from "../../fakes/createTestClient";
-import { buildEntry, buildRecord, CAREGIVER, DOG_ID } from "../../fakes/recordBuilders";
+import { buildDog, buildEntry, buildRecord, CAREGIVER, DOG_ID, OWNER } from "../../fakes/recordBuilders";
 import { launchSyncedClient } from "./support";
 
 const mergeEntry = (client, entry) =>
@@ -56,6 +57,20 @@ test("a relaunch queries from five minutes before the cursor", async () => {
     field: "syncedAt",
     value: cursor - 5 * MINUTE_MS,
   });
+});
+
+test("after a large first download, the listener continues from the cursor", async () => {
+  const { client, server } = await launchSyncedClient();
+  const subscribeToRecords = jest.spyOn(client.services.database, "subscribeToRecords");
+  const dog = buildDog({ id: "dog-juno" });
+  server.putDog(dog, [OWNER]);
+  const getLastCall = () =>
+    subscribeToRecords.mock.calls.findLast(([{ collection }]) => collection === "entries");
+  await waitUntil(getLastCall);
+  const [, observer] = getLastCall();
+  observer.onData({ records: range(2000).map(() => buildEntry("pee", NOW)), syncedAt: NOW });
+  const [query] = getLastCall();
+  expect(query.lowerBound).toEqual({ field: "syncedAt", value: NOW - 5 * MINUTE_MS });
 });
 
 test("a relaunch queries only for a photo newer than the local one", async () => {

@@ -53,6 +53,17 @@ test("a reconnect retries without waiting for the back-off", async () => {
   expect(client.select(selectPendingCount)).toBe(0);
 });
 
+test("an edit of a record that is backing off is pushed at once", async () => {
+  const { client } = await launchSyncedClient();
+  jest.useFakeTimers();
+  spyOnDatabase(client, "pushRecord").mockRejectedValueOnce(createError("unavailable"));
+  const entry = logType(client, "note");
+  await jest.advanceTimersByTimeAsync(1);
+  client.dispatch(updateEntry(entry, { note: "Edited" }));
+  await jest.advanceTimersByTimeAsync(1);
+  expect(client.select(selectPendingCount)).toBe(0);
+});
+
 test("at most 10 pushes are in flight", async () => {
   const { client } = await launchSyncedClient();
   const pushRecord = spyOnDatabase(client, "pushRecord").mockReturnValue(new Promise(() => {}));
