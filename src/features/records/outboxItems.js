@@ -12,6 +12,14 @@ export function getDogOperationItemId(dogId, op) {
   return `${dogId}/${op}`;
 }
 
+/** Returns the path of an item's record, and `op` for a dog operation or else null. */
+export function parseItemId(itemId) {
+  const [dogId, collectionOrOp, recordId] = itemId.split("/");
+  return recordId
+    ? { op: null, dogId, collection: collectionOrOp, recordId }
+    : { op: collectionOrOp, dogId, collection: "dogs", recordId: dogId };
+}
+
 function createItem({ id, op, dogId, collection, record }) {
   return { id, op, dogId, collection, recordId: record.id, payload: record, tries: 0, isRefused: false };
 }

@@ -1,5 +1,6 @@
 import { descending, groups, sort } from "d3-array";
 import { addMonthsToKey, getMonthKey, SINGLE_PARTITION_KEY } from "@/features/records/collections";
+import { createDogOperationItem, createRecordItem, parseItemId } from "@/features/records/outboxItems";
 import { selectStoredRecord } from "@/store/selectors/recordSelectors";
 import { selectIsDogOperationPending, selectOutboxItems } from "@/store/selectors/syncSelectors";
 import { cursorReset, cursorsLoaded } from "@/store/slices/cursorsSlice";
@@ -17,8 +18,18 @@ function selectItemsToReplay(state) {
   return sort(items, (item) => item.payload.updatedAt);
 }
 
+/** Rebuilds an unreadable outbox item from its stored record. Returns null when that is missing too. */
+function rebuildOutboxItem(state, itemId) {
+  const { op, dogId, collection, recordId } = parseItemId(itemId);
+  const record = selectStoredRecord(state, dogId, collection, recordId);
+  if (!record) return null;
+  return op ? createDogOperationItem(op, record) : createRecordItem({ dogId, collection, record });
+}
+
 /** Loads the outbox, this month and the last so that Today can render, and then the older months. */
 export async function loadLocalData({ store: { dispatch, getState }, userStorage, now }) {
+  const unreadableItemIds = [];
+
   async function readLocation(location) {
     try {
       return { ...location, value: await userStorage.readValue(location.key) };
@@ -28,11 +39,16 @@ export async function loadLocalData({ store: { dispatch, getState }, userStorage
     }
   }
 
-  // An unreadable partition is downloaded again. Any other unreadable value stays for the next start.
   function handleUnreadable(location) {
-    const isPartition = location.slice === "records";
-    userStorage.markLoaded(location, isPartition ? {} : undefined);
-    if (isPartition) dispatch(cursorReset(location));
+    if (location.slice === "outbox") {
+      // The key stays in storage until a rebuilt item replaces it.
+      userStorage.markLoaded(location, undefined);
+      unreadableItemIds.push(location.path[1]);
+    } else {
+      // The next save removes the key, and its collection is downloaded again.
+      userStorage.markLoaded(location, {});
+      dispatch(cursorReset(location));
+    }
   }
 
   async function loadLocations(locations, createLoadedAction) {
@@ -64,5 +80,7 @@ export async function loadLocalData({ store: { dispatch, getState }, userStorage
     await loadLocations(monthLocations, partitionsLoaded);
   }
   dispatch(staleCopiesRemoved());
+  const rebuiltItems = unreadableItemIds.map((itemId) => rebuildOutboxItem(getState(), itemId));
+  dispatch(outboxLoaded(rebuiltItems.filter(Boolean).map((value) => ({ value }))));
   dispatch(syncStatusChanged({ isHistoryLoaded: true }));
 }
