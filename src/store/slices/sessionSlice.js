@@ -1,5 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { dogWiped } from "@/store/actions";
+import { syncStatusChanged } from "./syncSlice";
 
 const sessionSlice = createSlice({
   name: "session",
@@ -42,6 +43,10 @@ const sessionSlice = createSlice({
       if (state.selectedDogId === dogId) state.selectedDogId = null;
       if (reason === "accessLost" && dog) state.lostDogNames.push(dog.name);
     });
+    // redux-persist does not retry a failed write. A new session object makes it write its whole key again.
+    builder.addCase(syncStatusChanged, (state, { payload }) =>
+      payload.hasStorageError === false ? { ...state } : state,
+    );
   },
 });
 

@@ -71,40 +71,34 @@ function startUserSync(store, services) {
     if (isOnline) retryNow();
   });
 
-  async function stop() {
+  async function stop({ shouldClearData = false } = {}) {
     unsubscribeFromForeground();
     unsubscribeFromNetwork();
     await loadPromise;
     unsubscribeFromAuth?.();
     isAuthConfirmed = false;
     stopWorkers();
-    await persister.flush();
-    await persister.stop();
-    await services.database.close();
+    await services.database.close().catch((error) => store.dispatch(logError(error)));
+    await persister.stop({ shouldClearData });
   }
 
-  return {
-    retryNow,
-    runWhilePaused,
-    flushWrites: persister.flush,
-    stop,
-    clearSyncedData: userStorage.clearSyncedData,
-  };
+  return { retryNow, runWhilePaused, flushWrites: persister.flush, stop };
 }
 
 /** Runs storage and sync for whichever user is signed in. */
 export function createSyncEngine(store, services) {
   let userSync = null;
+  let stopPromise = null;
 
   return {
     start() {
       userSync = startUserSync(store, services);
     },
-    async stop({ shouldClearData = false } = {}) {
-      const stoppedSync = userSync;
+    /** Overlapping calls wait for the same stop: state that is reset before it ends would be saved as empty. */
+    async stop(options) {
+      if (userSync) stopPromise = userSync.stop(options);
       userSync = null;
-      await stoppedSync?.stop();
-      if (shouldClearData) await stoppedSync?.clearSyncedData();
+      await stopPromise;
     },
     retryNow: () => userSync?.retryNow(),
     /** Pauses sync while the user gives up access, so that sync does not report it as a removal. */

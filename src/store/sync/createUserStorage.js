@@ -47,10 +47,5 @@ export function createUserStorage(storage, userId) {
     }
   }
 
-  /** Removes everything except the outbox. */
-  function clearSyncedData() {
-    return saveState({ outbox: storedState.outbox });
-  }
-
-  return { listLocations, readValue, markLoaded, saveState, clearSyncedData };
+  return { listLocations, readValue, markLoaded, saveState };
 }

@@ -6,13 +6,15 @@ import { subscribeToChanges } from "./subscribeToChanges";
 /** Saves records, outbox and cursors after each change, one write at a time. */
 export function startPersisting(store, userStorage) {
   const runSerially = pLimit(1);
+  let isOutboxOnly = false;
   let isStopped = false;
 
   async function saveChanges() {
     if (isStopped) return false;
+    const state = store.getState();
     let isSaved = true;
     try {
-      await userStorage.saveState(store.getState());
+      await userStorage.saveState(isOutboxOnly ? { outbox: state.outbox } : state);
     } catch (error) {
       isSaved = false;
       store.dispatch(logError(error));
@@ -31,11 +33,18 @@ export function startPersisting(store, userStorage) {
     flush,
   );
 
-  /** Resolves once the write in progress has ended. */
-  function stop() {
+  /** Resolves once the last write has ended. shouldClearData removes everything except the outbox. */
+  async function stop({ shouldClearData }) {
+    isOutboxOnly = shouldClearData;
+    // Screens stay open until this resolves, so the outbox can still grow.
+    let flushedOutbox = null;
+    while (flushedOutbox !== store.getState().outbox) {
+      flushedOutbox = store.getState().outbox;
+      await flush();
+    }
     unsubscribe();
     isStopped = true;
-    return flush();
+    await flush();
   }
 
   return { flush, stop };

@@ -17,8 +17,12 @@ export function createInvite(dogId) {
 /** Resolves to the dog's id once its profile is on this phone. Its records follow. */
 export function joinWithCode(code) {
   return async (dispatch, getState, { callFunction, database }) => {
+    const userId = selectUserId(getState());
     const { dogId } = await callFunction("joinWithCode", { code });
     const dog = await database.getRecord({ dogId, collection: "dogs", recordId: dogId });
+    if (selectUserId(getState()) !== userId) {
+      throw new ServiceError("unauthenticated", `User ${userId} signed out while joining dog ${dogId}`);
+    }
     dispatch(mergeRemoteRecords({ dogId, collection: "dogs", records: [dog] }));
     return dogId;
   };

@@ -12,9 +12,10 @@ export function restoreSession() {
   };
 }
 
-/** user: { id, email, displayName }, already signed in to Auth. */
+/** user: { id, email, displayName }, already signed in to Auth. Of overlapping sign-ins, the first counts. */
 export function startSession(user) {
   return (dispatch, getState, { syncEngine }) => {
+    if (selectUser(getState())) return;
     dispatch(signedIn(user));
     syncEngine.start();
   };
@@ -32,8 +33,8 @@ export function signOut() {
       );
     }
     await syncEngine.stop({ shouldClearData: true });
-    await auth.signOut();
     dispatch(signedOut());
+    await auth.signOut();
     await persistor.flush();
     deleteSharedFiles();
   };

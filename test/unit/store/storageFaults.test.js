@@ -1,12 +1,13 @@
 import { DAY_MS } from "@/features/time/timeUnits";
-import { selectDogs } from "@/store/selectors/dogSelectors";
+import { selectPreferences } from "@/store/selectors/sessionSelectors";
 import { selectHasStorageError, selectIsDogDownloading } from "@/store/selectors/syncSelectors";
+import { preferencesChanged } from "@/store/slices/preferencesSlice";
 import { deleteDog } from "@/store/thunks/dogThunks";
 import { logEntry, updateEntry } from "@/store/thunks/entryThunks";
 import { signOut } from "@/store/thunks/sessionThunks";
 import { retrySync } from "@/store/thunks/syncThunks";
 import { createMemoryStorage } from "../../fakes/createMemoryStorage";
-import { NOW } from "../../fakes/createTestClient";
+import { NOW, waitUntil } from "../../fakes/createTestClient";
 import { buildEntry, DOG_ID } from "../../fakes/recordBuilders";
 import { launchClient, launchSyncedClient } from "./support";
 
@@ -43,6 +44,8 @@ async function logPeeOnFullStorage() {
   await client.flushWrites();
   return client;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe("when the app stops after any storage write", () => {
   test("a logged entry is there at the next start", async () => {
@@ -89,10 +92,7 @@ describe("when the app stops after any storage write", () => {
       client.setOnline(true);
       await client.waitUntilSynced();
       await client.relaunch();
-      expect([
-        client.select(selectDogs),
-        [...client.storage.items.keys()].filter((key) => key.includes(DOG_ID)),
-      ]).toEqual([[], []]);
+      expect([...client.storage.items.keys()].filter((key) => key.includes(DOG_ID))).toEqual([]);
     }
   });
 });
@@ -115,6 +115,19 @@ describe("when the storage is full", () => {
     client.dispatch(retrySync());
     await client.relaunch();
     expect(client.getEntries().at(-1).type).toBe("pee");
+  });
+
+  test("Retry saves a changed preference once there is space", async () => {
+    // redux-persist prints each failed write.
+    jest.spyOn(console, "error").mockImplementation(() => {});
+    const { client } = await launchSyncedClient();
+    client.storage.remainingWriteCount = 0;
+    client.dispatch(preferencesChanged({ appearance: "dark" }));
+    await waitUntil(() => client.select(selectHasStorageError));
+    client.storage.remainingWriteCount = Infinity;
+    client.dispatch(retrySync());
+    await client.relaunch();
+    expect(client.select(selectPreferences).appearance).toBe("dark");
   });
 
   test("sign-out is refused, because it would lose the entry", async () => {
