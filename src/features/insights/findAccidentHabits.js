@@ -7,6 +7,9 @@ import { getBinomialTail, MIN_OCCURRENCE_COUNT } from "./statistics";
 // Two of about sixteen waking hours.
 const MIN_CLUSTER_CHANCE = 2 / 16;
 const MAX_P_VALUE = 0.005;
+// Of evenly spread delays, the share that lies within this fraction of the median is that same fraction.
+const DELAY_TOLERANCE = 1 / 3;
+const MAX_DELAY_P_VALUE = 0.02;
 
 /** Returns 24 lists: the entries that started in each hour of the day. */
 export function groupEntriesByHour(entries, timeZone) {
@@ -42,13 +45,12 @@ export function findAccidentCluster({ entries, timeZone }) {
   };
 }
 
-/** The median time from the previous potty to a daytime accident, or null with too few accidents. */
+/** The median time from the previous potty to a daytime accident, or null unless the times cluster around it. */
 export function getAccidentDelay(daytimeGaps) {
   const gaps = daytimeGaps.filter(endsInAccident);
   if (gaps.length < MIN_OCCURRENCE_COUNT) return null;
-  return {
-    medianMs: median(gaps, (gap) => gap.durationMs),
-    sampleCount: gaps.length,
-    entryIds: getGapEntryIds(gaps),
-  };
+  const medianMs = median(gaps, (gap) => gap.durationMs);
+  const nearGaps = gaps.filter((gap) => Math.abs(gap.durationMs - medianMs) <= DELAY_TOLERANCE * medianMs);
+  if (getBinomialTail(nearGaps.length, gaps.length, DELAY_TOLERANCE) > MAX_DELAY_P_VALUE) return null;
+  return { medianMs, sampleCount: gaps.length, entryIds: getGapEntryIds(gaps) };
 }

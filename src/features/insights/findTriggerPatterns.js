@@ -16,6 +16,7 @@ const MIN_LIFT = 1.5;
 // Strict, because 36 combinations of trigger, outcome and window are tested.
 const MAX_P_VALUE = 0.002;
 const MAX_OBSERVED_GAP_MS = 3 * HOUR_MS;
+const OBSERVED_PART_OF_LONG_GAP_MS = HOUR_MS;
 
 /** A timer triggers at its end, so a running one has no trigger time yet. */
 export function getTriggerAt(entry) {
@@ -31,7 +32,10 @@ function listTriggers(entries, triggerType) {
   return groupIntoTrips(triggers).map((trip) => trip.entries[0]);
 }
 
-/** The daytime between entries in which the dog was neither asleep nor crated. A long silence counts as 3 hours. */
+/**
+ * The daytime between entries in which the dog was neither asleep nor crated. A gap over 3 hours, as when the
+ * household is at work, counts as one hour.
+ */
 function getObservedMs(entries, timeZone) {
   let restingUntil = 0;
   return sum(pairs(entries), ([entry, nextEntry]) => {
@@ -39,7 +43,8 @@ function getObservedMs(entries, timeZone) {
       restingUntil = Math.max(restingUntil, entry.endAt ?? 0);
     const fromAt = Math.max(entry.startAt, restingUntil);
     if (fromAt >= nextEntry.startAt || overlapsNight(fromAt, nextEntry.startAt, timeZone)) return 0;
-    return Math.min(nextEntry.startAt - fromAt, MAX_OBSERVED_GAP_MS);
+    const gapMs = nextEntry.startAt - fromAt;
+    return gapMs > MAX_OBSERVED_GAP_MS ? OBSERVED_PART_OF_LONG_GAP_MS : gapMs;
   });
 }
 

@@ -1,12 +1,14 @@
-import { groups, median, sort } from "d3-array";
+import { groups, median, sort, sum } from "d3-array";
 import { overlapsNight } from "@/features/potty/pottyGaps";
 import { getLocalDayIndex, getMinuteOfDay } from "@/features/time/calendar";
 import { HOUR_MS, MINUTES_PER_DAY } from "@/features/time/timeUnits";
 import { getBinomialTail, MIN_OCCURRENCE_COUNT } from "./statistics";
 
 const WINDOW_MIN = 90;
-const WAKING_MINUTES_PER_DAY = 16 * 60;
-const MAX_P_VALUE = 0.005;
+const MIN_SPAN_MIN = 10;
+// Chance spreads a day's events over this many minutes. A short day makes a cluster less surprising.
+const ACTIVE_MINUTES_PER_DAY = 12 * 60;
+const MAX_P_VALUE = 0.03;
 // The day turns over at 03:00, so that a bedtime after midnight sorts last.
 const DAY_START_MINUTE = 3 * 60;
 
@@ -53,17 +55,27 @@ function findBusiestWindow(events) {
   return busiestWindow;
 }
 
-/** Repeatedly takes the busiest window, while it covers half of the days and is unlikely to be chance. */
+/** Estimates the probability that randomly timed events fill any span of spanMin on matchCount days. */
+function getClusterPValue({ matchCount, spanMin, dailyCounts, loggedDayCount }) {
+  const spanShare = Math.max(spanMin, MIN_SPAN_MIN) / ACTIVE_MINUTES_PER_DAY;
+  const chance = sum(dailyCounts, (count) => 1 - (1 - spanShare) ** count) / loggedDayCount;
+  // The span is chosen after seeing the events, so every position that it could have had counts as a trial.
+  const positionCount = matchCount / spanShare;
+  return positionCount * getBinomialTail(matchCount, loggedDayCount, chance);
+}
+
+/** Takes windows from the busiest down, and keeps those that cover half of the days and are unlikely to be chance. */
 function findUsualTimes(events, loggedDayCount) {
-  const chance = 1 - Math.exp((-events.length / loggedDayCount) * (WINDOW_MIN / WAKING_MINUTES_PER_DAY));
+  const dailyCounts = groups(events, (event) => event.dayIndex).map(([, dayEvents]) => dayEvents.length);
   const remainingEvents = sort(events, (event) => event.minute);
   const usualTimes = [];
   while (remainingEvents.length > 0) {
     const { startIndex, count } = findBusiestWindow(remainingEvents);
     const windowEvents = remainingEvents.splice(startIndex, count);
     const matchCount = Math.min(loggedDayCount, new Set(windowEvents.map((event) => event.dayIndex)).size);
-    const isFrequent = matchCount >= Math.max(MIN_OCCURRENCE_COUNT, loggedDayCount / 2);
-    if (!isFrequent || getBinomialTail(matchCount, loggedDayCount, chance) > MAX_P_VALUE) break;
+    if (matchCount < Math.max(MIN_OCCURRENCE_COUNT, loggedDayCount / 2)) break;
+    const spanMin = windowEvents.at(-1).minute - windowEvents[0].minute;
+    if (getClusterPValue({ matchCount, spanMin, dailyCounts, loggedDayCount }) > MAX_P_VALUE) continue;
     const minute = Math.round(median(windowEvents, (event) => event.minute) / 5) * 5;
     usualTimes.push({
       minute,

@@ -6,7 +6,7 @@ import { selectIsRecentDataLoaded } from "@/store/selectors/syncSelectors";
 import { logEntry, updateEntry } from "@/store/thunks/entryThunks";
 import { NOW } from "../../fakes/createTestClient";
 import { buildEntry, DOG_ID, OWNER } from "../../fakes/recordBuilders";
-import { launchClient, launchSyncedClient } from "./support";
+import { launchSyncedClient } from "./support";
 
 const JANUARY_KEY = `wagday/v1/${OWNER.id}/records/${DOG_ID}/entries/2027-01`;
 const buildOldEntries = (...ageDayCounts) =>
