@@ -1,9 +1,9 @@
-import { max, sort } from "d3-array";
+import { sort } from "d3-array";
 import { getInstant } from "@/features/time/calendar";
 import { DAY_MS, HOUR_MS } from "@/features/time/timeUnits";
 import { listMarks } from "./doseMarks";
 import { getDoseRows, MISSED_AFTER_MS } from "./getDoseRows";
-import { getCycleMs } from "./scheduleVersions";
+import { getCourseEndAt, getCycleMs, listVersionSpans } from "./scheduleVersions";
 
 const MARKABLE_BEFORE_MS = 2 * HOUR_MS;
 
@@ -27,12 +27,25 @@ export function findNextDose(query) {
   return listDueDoses({ ...query, count: 1 })[0] ?? null;
 }
 
-/** Returns the latest dose that has come due, if it is missed. */
-export function findMissedDose({ medication, markMonths, now }) {
-  const fromAt = now - max(medication.scheduleHistory.slice(-2), getCycleMs) - DAY_MS;
-  const row = getDoseRows({ medication, markMonths, fromAt, toAt: now + 1, now }).findLast(
-    ({ status }) => status !== "covered",
-  );
+/** Returns the latest row that has come due and is not covered, however long ago, or null. */
+export function findLatestDose({ medication, markMonths, now }) {
+  for (const { version, startAt, endAt } of listVersionSpans(
+    medication.scheduleHistory,
+    0,
+    now + 1,
+  ).reverse()) {
+    const toAt = Math.min(endAt, getCourseEndAt(version, medication.timeZone));
+    const fromAt = Math.max(startAt, toAt - getCycleMs(version) - DAY_MS);
+    const row = getDoseRows({ medication, markMonths, fromAt, toAt, now }).findLast(
+      ({ status }) => status !== "covered",
+    );
+    if (row) return row;
+  }
+  return null;
+}
+
+function findMissedDose(query) {
+  const row = findLatestDose(query);
   return row?.status === "missed" ? row : null;
 }
 

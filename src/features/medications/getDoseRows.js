@@ -2,6 +2,7 @@ import { group, groups, sort } from "d3-array";
 import { addCalendarDays, getLocalDate } from "@/features/time/calendar";
 import { DAY_MS, HOUR_MS } from "@/features/time/timeUnits";
 import { listMarks } from "./doseMarks";
+import { findCoveringMark } from "./findCoveringMark";
 import { listIntervalDoses } from "./listIntervalDoses";
 import { listTimesOfDayDoses } from "./listTimesOfDayDoses";
 import { findActiveVersion, isIntervalSchedule, listVersionSpans } from "./scheduleVersions";
@@ -24,9 +25,10 @@ function listSpanDoses(medication, span, marksByKey) {
   return doses;
 }
 
-function getUnmarkedStatus({ dueAt, coveredByAt }, now) {
-  if (coveredByAt) return "covered";
-  return now - dueAt >= MISSED_AFTER_MS ? "missed" : "due";
+function getUnmarkedFields({ dose, schedule, marks, now }) {
+  const coveredByAt = dose.coveredByAt ?? findCoveringMark({ dose, schedule, marks })?.dueAt ?? null;
+  const uncoveredStatus = now - dose.dueAt >= MISSED_AFTER_MS ? "missed" : "due";
+  return { dose: schedule.dose, status: coveredByAt ? "covered" : uncoveredStatus, coveredByAt };
 }
 
 /**
@@ -54,16 +56,11 @@ export function getDoseRows({ medication, markMonths, fromAt, toAt, now }) {
 
   const rows = groups(doses, (dose) => dose.key).map(([key, [dose]]) => {
     const rowMarks = marksByKey.get(key) ?? [];
-    return {
-      id: `${medication.id}_${key}`,
-      medication,
-      key,
-      dueAt: dose.dueAt,
-      dose: (rowMarks[0] ?? findActiveVersion(medication.scheduleHistory, dose)).dose,
-      status: rowMarks[0]?.status ?? getUnmarkedStatus(dose, now),
-      marks: rowMarks,
-      coveredByAt: dose.coveredByAt ?? null,
-    };
+    const row = { id: `${medication.id}_${key}`, medication, key, dueAt: dose.dueAt, marks: rowMarks };
+    if (rowMarks.length > 0)
+      return { ...row, dose: rowMarks[0].dose, status: rowMarks[0].status, coveredByAt: null };
+    const schedule = findActiveVersion(medication.scheduleHistory, dose);
+    return { ...row, ...getUnmarkedFields({ dose, schedule, marks, now }) };
   });
   return rows.sort((first, second) => first.dueAt - second.dueAt);
 }

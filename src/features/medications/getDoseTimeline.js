@@ -1,8 +1,7 @@
-import { getDay } from "@/features/time/calendar";
 import { DAY_MS } from "@/features/time/timeUnits";
 import { listDueDoses } from "./findCurrentDoses";
 import { getDoseRows } from "./getDoseRows";
-import { getCycleMs } from "./scheduleVersions";
+import { getCourseEndAt, getCycleMs } from "./scheduleVersions";
 
 const UPCOMING_DAY_COUNT = 7;
 
@@ -25,8 +24,8 @@ export function getUpcomingDoses({ today, ...query }) {
 
 /** Adds about historyCount earlier rows, newest first, counted back from where the course ended or paused. */
 export function getDoseTimeline({ today, historyCount, ...query }) {
-  const { active, endOn, times, timeZone, scheduleHistory } = query.medication;
-  const courseEndAt = endOn ? getDay(endOn, timeZone).endAt : Infinity;
+  const { active, times, timeZone, scheduleHistory } = query.medication;
+  const courseEndAt = getCourseEndAt(query.medication, timeZone);
   const lastAt = Math.min(today.startAt, courseEndAt, active ? Infinity : scheduleHistory.at(-1).effectiveAt);
   const fromAt = lastAt - Math.ceil(historyCount / Math.max(1, times.length)) * getCycleMs(query.medication);
   return {

@@ -29,10 +29,31 @@ function undoCollidingMoves(oldSlots, slots) {
   return undoCollidingMoves(oldSlots, restoredSlots);
 }
 
+/** Lists the slots' doses. siblingKeys names the doses that count, none of which stands for another. */
+function listSlotDoses(slots) {
+  const doses = slots.map((slot) => slot.dose).filter(Boolean);
+  const siblingKeys = doses.map((dose) => dose.key);
+  return doses.map((dose) => ({ ...dose, siblingKeys }));
+}
+
+const listCoveredDoses = (slots) => slots.map((slot) => slot.coveredDose).filter(Boolean);
+
+/** A dose that was marked at its covered new time is not also owed at its old time. */
+function reverseMarkedCovers(doses, coveredDoses, marksByKey) {
+  const markedDoses = coveredDoses.filter(
+    ({ key }) => marksByKey.has(key) && !doses.some((dose) => dose.key === key),
+  );
+  return doses.map((dose) => {
+    const markedDose = markedDoses.find(({ coveredByAt }) => coveredByAt === dose.dueAt);
+    return markedDose ? { ...dose, coveredByAt: markedDose.dueAt } : dose;
+  });
+}
+
 /** Lists one date's doses under times-of-day schedules, applying each of that day's edits in turn. */
 export function listTimesOfDayDoses({ scheduleHistory, timeZone }, date, marksByKey) {
   const day = getDay(date, timeZone);
   const earlierDoses = [];
+  const earlierCoveredDoses = [];
   let slots = [];
 
   for (const { version } of listVersionSpans(scheduleHistory, day.startAt, day.endAt)) {
@@ -46,9 +67,11 @@ export function listTimesOfDayDoses({ scheduleHistory, timeZone }, date, marksBy
       return isMarked || (dose.dueAt < editedAt && findActiveVersion(scheduleHistory, dose) !== null);
     }
 
+    const isPast = (dose) => dose.dueAt < editedAt;
+    earlierCoveredDoses.push(...listCoveredDoses(slots).filter(isPast));
     // Old and new times pair in order only when their number is unchanged.
     if (newDoses.length !== slots.length) {
-      earlierDoses.push(...slots.map((slot) => slot.dose).filter((dose) => dose && dose.dueAt < editedAt));
+      earlierDoses.push(...listSlotDoses(slots).filter(isPast));
       slots = newDoses.map(() => ({ dose: null }));
     }
     const movedSlots = slots.map(({ dose: oldDose }, index) =>
@@ -62,10 +85,8 @@ export function listTimesOfDayDoses({ scheduleHistory, timeZone }, date, marksBy
     slots = undoCollidingMoves(slots, movedSlots);
   }
 
+  const doses = [...earlierDoses, ...listSlotDoses(slots)];
+  const coveredDoses = [...earlierCoveredDoses, ...listCoveredDoses(slots)];
   // Covered doses come last, so that a dose that counts wins when two share a key.
-  return [
-    ...earlierDoses,
-    ...slots.map((slot) => slot.dose),
-    ...slots.map((slot) => slot.coveredDose),
-  ].filter(Boolean);
+  return [...reverseMarkedCovers(doses, coveredDoses, marksByKey), ...coveredDoses];
 }

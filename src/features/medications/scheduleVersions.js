@@ -1,6 +1,7 @@
 // A medication's scheduleHistory lists versions: its SCHEDULE_FIELDS plus effectiveAt. Each version applies
 // from its effectiveAt until the next one's, so an edit never changes a past row.
 import isEqual from "fast-deep-equal";
+import { getDay } from "@/features/time/calendar";
 import { DAY_MS, HOUR_MS } from "@/features/time/timeUnits";
 
 const SCHEDULE_FIELDS = [
@@ -32,6 +33,10 @@ export function getCycleMs(schedule) {
   return isIntervalSchedule(schedule)
     ? schedule[schedule.scheduleKind] * INTERVAL_KINDS[schedule.scheduleKind].maxUnitMs
     : DAY_MS;
+}
+
+export function getCourseEndAt({ endOn }, timeZone) {
+  return endOn ? getDay(endOn, timeZone).endAt : Infinity;
 }
 
 /** Returns the history with a new version, or unchanged when `fields` changes no schedule field. */

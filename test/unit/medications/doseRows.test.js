@@ -3,7 +3,7 @@ import { findCurrentDoses, findNextDose, listDueDoses } from "@/features/medicat
 import { getDoseRows } from "@/features/medications/getDoseRows";
 import { getDay, getInstant, getLocalDate, getLocalTime } from "@/features/time/calendar";
 import { DAY_MS, HOUR_MS } from "@/features/time/timeUnits";
-import { buildMark, buildMedication } from "../../fakes/medicationBuilders";
+import { buildMark, buildMedication, editMedication } from "../../fakes/medicationBuilders";
 import { CAREGIVER, parseUtc } from "../../fakes/recordBuilders";
 
 const BERLIN = "Europe/Berlin";
@@ -123,6 +123,16 @@ describe("the Next strip", () => {
 
   test("keeps a monthly tablet that is six days late in view", () => {
     expect(listCurrentStatuses([MONTHLY], MONTHLY.firstDoseAt + 6 * DAY_MS)).toEqual(["missed", "due"]);
+  });
+
+  test("keeps a missed dose in view when an edit postpones the next one", () => {
+    const medication = editMedication(DAILY, "2027-01-08T12:00", { startOn: "2027-02-01" });
+    expect(listCurrentStatuses([medication], EIGHT_AT + 10 * DAY_MS)).toEqual(["missed", "due"]);
+  });
+
+  test("keeps the missed last dose of a course in view", () => {
+    const medication = buildMedication({ times: ["08:00"], endOn: "2027-01-08" });
+    expect(listCurrentStatuses([medication], EIGHT_AT + 10 * DAY_MS)).toEqual(["missed"]);
   });
 
   test("drops a missed dose once the next one is due", () => {

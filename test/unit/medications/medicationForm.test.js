@@ -32,8 +32,18 @@ const EVERY_8_HOURS = buildMedication({
   everyHours: 8,
   firstDoseAt: parseUtc("2027-01-08T08:00"),
 });
+const MONTHLY = buildMedication({
+  scheduleKind: "everyMonths",
+  everyMonths: 1,
+  firstDoseAt: parseUtc("2027-01-31T09:00"),
+});
 const MARK_MONTHS = [
-  indexDoseMarks([buildMark(EVERY_8_HOURS, "2027-01-08T08:00", { at: parseUtc("2027-01-08T08:20") })]),
+  indexDoseMarks([
+    buildMark(EVERY_8_HOURS, "2027-01-08T08:00", {
+      scheduledTimeKey: "2027-01-08T08:00Z",
+      at: parseUtc("2027-01-08T08:20"),
+    }),
+  ]),
 ];
 
 test.each([
@@ -66,6 +76,40 @@ test("a new interval counts from the last dose given", () => {
   expect(getDefaultNextDoseAt(query)).toBe(parseUtc("2027-01-08T20:20"));
 });
 
+test.each([
+  ["due", "2027-01-08T16:30"],
+  ["missed", "2027-01-08T18:30"],
+])("a shorter interval counts from a dose that is still %s", (status, nowDateTime) => {
+  const query = {
+    medication: EVERY_8_HOURS,
+    markMonths: MARK_MONTHS,
+    scheduleKind: "everyHours",
+    intervalCount: 6,
+    now: parseUtc(nowDateTime),
+  };
+  expect(getDefaultNextDoseAt(query)).toBe(parseUtc("2027-01-08T22:00"));
+});
+
+test("an edit after a course's last dose adds no dose that day", () => {
+  const medication = editMedication(EVERY_8_HOURS, "2027-01-08T09:00", { endOn: "2027-01-08" });
+  const mark = buildMark(medication, "2027-01-08T16:00", {
+    scheduledTimeKey: "2027-01-08T16:00Z",
+    at: parseUtc("2027-01-08T15:50"),
+  });
+  const context = {
+    ...CONTEXT,
+    medication,
+    markMonths: [indexDoseMarks([mark])],
+    now: parseUtc("2027-01-08T17:00"),
+  };
+  expect(createMedicationFormValues(context).nextDoseAt).toBe(parseUtc("2027-01-09T00:00"));
+});
+
+test("resuming before the first dose keeps its time", () => {
+  const medication = editMedication(MONTHLY, "2027-01-08T09:00", { active: false });
+  expect(createMedicationFormValues({ ...CONTEXT, medication }).nextDoseAt).toBe(MONTHLY.firstDoseAt);
+});
+
 test("a paused interval resumes from the last dose given", () => {
   const medication = editMedication(EVERY_8_HOURS, "2027-01-08T09:00", { active: false });
   expect(createMedicationFormValues({ ...CONTEXT, medication, markMonths: MARK_MONTHS }).nextDoseAt).toBe(
@@ -74,13 +118,8 @@ test("a paused interval resumes from the last dose given", () => {
 });
 
 test("saving a monthly medication unchanged in February keeps it on the 31st", () => {
-  const medication = buildMedication({
-    scheduleKind: "everyMonths",
-    everyMonths: 1,
-    firstDoseAt: parseUtc("2027-01-31T09:00"),
-  });
-  const context = { ...CONTEXT, medication, now: parseUtc("2027-02-10T00:00") };
+  const context = { ...CONTEXT, medication: MONTHLY, now: parseUtc("2027-02-10T00:00") };
   expect(
     getMedicationFields(medicationFormSchema.cast(createMedicationFormValues(context)), context).firstDoseAt,
-  ).toBe(medication.firstDoseAt);
+  ).toBe(MONTHLY.firstDoseAt);
 });

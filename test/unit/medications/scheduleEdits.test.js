@@ -9,6 +9,7 @@ import { parseUtc } from "../../fakes/recordBuilders";
 
 const TWICE_DAILY = buildMedication({ times: ["08:00", "20:00"] });
 const MORNING_MARK = buildMark(TWICE_DAILY, "2027-01-08T08:00");
+const EVERY_12_HOURS = { scheduleKind: "everyHours", everyHours: 12, firstDoseAt: MORNING_MARK.dueAt };
 
 const editToday = (medication, time, changes) => editMedication(medication, `2027-01-08T${time}`, changes);
 
@@ -85,6 +86,72 @@ test("pausing and resuming does not uncover a covered dose", () => {
 test("with a different number of times, earlier rows stay and later ones follow the new schedule", () => {
   const medication = editToday(TWICE_DAILY, "09:00", { times: ["07:00", "14:00", "21:00"] });
   expect(describeDay(medication)).toEqual(["08:00 due", "14:00 due", "21:00 due"]);
+});
+
+test("giving the dose at its new time covers the unmarked old time", () => {
+  const medication = editToday(TWICE_DAILY, "08:30", { times: ["12:00", "21:00"] });
+  const marks = [buildMark(medication, "2027-01-08T12:00")];
+  expect(describeDay(medication, { marks, nowTime: "12:05" })).toEqual([
+    "08:00 covered",
+    "12:00 given",
+    "21:00 due",
+  ]);
+});
+
+test("a covered row stays after a later edit", () => {
+  const movedMedication = editToday(TWICE_DAILY, "08:30", { times: ["09:00", "21:00"] });
+  const medication = editToday(movedMedication, "12:00", { dose: "4 drops" });
+  expect(describeDay(medication, { marks: [MORNING_MARK] })).toContain("09:00 covered");
+});
+
+describe("when old and new times do not pair", () => {
+  test("a given dose covers a new time within two hours of it", () => {
+    const medication = editToday(TWICE_DAILY, "08:30", { times: ["09:00"] });
+    expect(describeDay(medication, { marks: [MORNING_MARK] })).toEqual(["08:00 given", "09:00 covered"]);
+  });
+
+  test("a given dose does not cover a new time three hours later", () => {
+    const medication = editToday(TWICE_DAILY, "08:30", { times: ["11:00"] });
+    expect(describeDay(medication, { marks: [MORNING_MARK] })).toEqual(["08:00 given", "11:00 due"]);
+  });
+
+  test("a skipped dose covers nothing", () => {
+    const medication = editToday(TWICE_DAILY, "08:30", { times: ["09:00"] });
+    expect(describeDay(medication, { marks: [{ ...MORNING_MARK, status: "skipped" }] })).toContain(
+      "09:00 due",
+    );
+  });
+
+  test("a time that is added beside a given one is due", () => {
+    const medication = editToday(TWICE_DAILY, "08:30", { times: ["08:00", "09:00", "20:00"] });
+    expect(describeDay(medication, { marks: [MORNING_MARK] })).toContain("09:00 due");
+  });
+
+  test("a change of schedule kind does not repeat a dose that was given early", () => {
+    const medication = editToday(TWICE_DAILY, "07:30", { ...EVERY_12_HOURS, times: [] });
+    const marks = [{ ...MORNING_MARK, at: parseUtc("2027-01-08T07:20") }];
+    expect(describeDay(medication, { marks })).not.toContain("08:00 due");
+  });
+
+  test("an interval dose that an offline phone marks at its old time covers the new time", () => {
+    const original = buildMedication(EVERY_12_HOURS);
+    const medication = editToday(original, "07:00", { firstDoseAt: parseUtc("2027-01-08T09:00") });
+    const marks = [buildMark(original, "2027-01-08T08:00", { scheduledTimeKey: "2027-01-08T08:00Z" })];
+    expect(describeDay(medication, { marks })).toEqual(["08:00 given", "09:00 covered", "21:00 due"]);
+  });
+
+  test("hourly doses do not cover each other", () => {
+    const medication = buildMedication({ ...EVERY_12_HOURS, everyHours: 1 });
+    const marks = [buildMark(medication, "2027-01-08T08:00", { scheduledTimeKey: "2027-01-08T08:00Z" })];
+    expect(describeDay(medication, { marks })).toContain("09:00 due");
+  });
+
+  test("a dose given at 23:30 is not repeated when its time moves to 00:30", () => {
+    const original = buildMedication({ times: ["23:30"] });
+    const medication = editToday(original, "23:45", { times: ["00:30"] });
+    const marks = [buildMark(original, "2027-01-08T23:30")];
+    expect(describeDay(medication, { marks, date: "2027-01-09" })).toEqual(["00:30 covered"]);
+  });
 });
 
 test("past rows keep their dose text", () => {
