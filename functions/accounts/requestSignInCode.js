@@ -10,12 +10,19 @@ const { consumeRateLimits } = require("../shared/rateLimits");
 const { computeHmac, emailSchema, getCodeReference, signInCodeKey } = require("./signInCodes");
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+// Nodemailer's own timeouts outlast the function's 60 s, which would end the call before its refund.
+const SMTP_TIMEOUT_MS = 15_000;
 
 const smtpUrl = defineSecret("SMTP_URL");
 const mailFrom = defineSecret("MAIL_FROM");
 
 function sendCode(email, code) {
-  return createTransport(smtpUrl.value()).sendMail({
+  const transport = createTransport({
+    url: smtpUrl.value(),
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return transport.sendMail({
     from: { name: "Wagday", address: mailFrom.value() },
     to: { address: email },
     subject: `${code} is your Wagday code`,
@@ -27,11 +34,12 @@ function sendCode(email, code) {
 const requestSignInCode = definePublicCallable(
   { schema: object({ email: emailSchema }), secrets: [signInCodeKey, smtpUrl, mailFrom] },
   async ({ input: { email }, ipAddress }) => {
-    const refundAttempt = await consumeRateLimits([
+    const addressLimits = [
       { key: `code-minute-${computeHmac(email)}`, maxCount: 1, windowMs: MINUTE_MS },
       { key: `code-day-${computeHmac(email)}`, maxCount: 5, windowMs: DAY_MS },
-      { key: `code-caller-${computeHmac(ipAddress)}`, maxCount: 20, windowMs: HOUR_MS },
-    ]);
+    ];
+    const callerLimit = { key: `code-caller-${computeHmac(ipAddress)}`, maxCount: 20, windowMs: HOUR_MS };
+    const refundAttempt = await consumeRateLimits([...addressLimits, callerLimit]);
     const code = String(randomInt(1_000_000)).padStart(6, "0");
     try {
       await sendCode(email, code);
@@ -40,7 +48,7 @@ const requestSignInCode = definePublicCallable(
         code: error.code,
         responseCode: error.responseCode,
       });
-      await refundAttempt();
+      await refundAttempt(addressLimits);
       throw new HttpsError("aborted", "The SMTP server did not accept the mail");
     }
     // Stored only after the mail is accepted, so that a refunded request never grants new attempts.

@@ -23,16 +23,18 @@ async function checkRateLimit(transaction, limit, now = Date.now()) {
     });
 }
 
-/** Records one attempt against every limit, or none. Returns a function that takes the attempt back. */
+/** Records one attempt against every limit, or none. Returns a function that takes it back from some of them. */
 async function consumeRateLimits(limits) {
   const now = Date.now();
   await getFirestore().runTransaction(async (transaction) => {
     const recorders = await Promise.all(limits.map((limit) => checkRateLimit(transaction, limit, now)));
     recorders.forEach((recordAttempt) => recordAttempt());
   });
-  return () =>
+  return (refundedLimits) =>
     Promise.all(
-      limits.map((limit) => getLimitReference(limit).update({ attemptTimes: FieldValue.arrayRemove(now) })),
+      refundedLimits.map((limit) =>
+        getLimitReference(limit).update({ attemptTimes: FieldValue.arrayRemove(now) }),
+      ),
     );
 }
 

@@ -28,6 +28,13 @@ async function requestCode(email) {
   return /\d{6}/.exec(receiveMail.mock.lastCall[0].text)[0];
 }
 
+async function requestRejectedCode(email) {
+  receiveMail.mockImplementationOnce(() => {
+    throw new Error("Mailbox unavailable");
+  });
+  await expect(requestCode(email)).rejects.toMatchObject({ code: "aborted" });
+}
+
 const verifyCode = (email, code) => callFunctionAs(null, "verifySignInCode", { email, code });
 const getWrongCode = (code) => (code === "000000" ? "000001" : "000000");
 const readCodeDocument = async () => (await adminFirestore.collection("signInCodes").get()).docs[0];
@@ -121,11 +128,13 @@ test("a caller gets 20 codes an hour across addresses", async () => {
 
 test("after an SMTP failure, the address can try again at once", async () => {
   const email = createEmail();
-  receiveMail.mockImplementationOnce(() => {
-    throw new Error("Mailbox unavailable");
-  });
-  await expect(requestCode(email)).rejects.toMatchObject({ code: "aborted" });
+  await requestRejectedCode(email);
   expect(await requestCode(email)).toMatch(/^\d{6}$/);
+});
+
+test("mail that the SMTP server rejects counts toward the caller's limit", async () => {
+  for (let count = 0; count < 20; count += 1) await requestRejectedCode(createEmail());
+  await expect(requestCode(createEmail())).rejects.toMatchObject(RATE_LIMITED);
 });
 
 describe("the first code sign-in to an unverified account", () => {
