@@ -12,7 +12,7 @@ export function capitalizeFirstLetter(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function collapseWhitespace(text) {
+function collapseWhitespace(text) {
   return text.trim().replace(/\s+/g, " ");
 }
 

@@ -32,7 +32,7 @@ function getFormEndError(values, context) {
 
 const hasDurationField = (values) => values.type in DURATION_UNITS;
 
-export const nameSchema = createOptionalTextSchema(40);
+const nameSchema = createOptionalTextSchema(40);
 export const noteSchema = createOptionalTextSchema(500);
 
 /** Context: { entry (null when new), getNow, getTimerStatus(type) => { isRunning, previousEndAt } }. */

@@ -87,21 +87,38 @@ test("a dog deleted offline is wiped from the caregiver's phone after the owner'
   expect(caregiverClient.select(selectLostDogNames)).toEqual(["Biscuit"]);
 });
 
-test("leaving wipes the dog without a removal notice", async () => {
+test("leaving wipes the dog", async () => {
   const { dog, caregiverClient } = await launchHousehold();
   await caregiverClient.dispatch(leaveDog(dog.id));
-  expect([caregiverClient.select(selectDogs), caregiverClient.select(selectLostDogNames)]).toEqual([[], []]);
+  expect(caregiverClient.select(selectDogs)).toEqual([]);
 });
 
-test("a second user on the same phone sees and sends nothing of the first user's", async () => {
-  const { dog, ownerClient: client } = await launchHousehold();
-  client.setOnline(false);
-  client.dispatch(logEntry({ dogId: dog.id, type: "pee" }));
-  await client.dispatch(signOut());
-  client.setOnline(true);
-  await client.dispatch(
-    signInWithPassword({ email: (await createUser("Robin")).email, password: TEST_PASSWORD }),
-  );
-  await client.waitUntilSynced();
-  expect([client.store.getState().records, await readServerRecords(dog.id, "entries")]).toEqual([{}, []]);
+test("leaving shows no removal notice", async () => {
+  const { dog, caregiverClient } = await launchHousehold();
+  await caregiverClient.dispatch(leaveDog(dog.id));
+  expect(caregiverClient.select(selectLostDogNames)).toEqual([]);
+});
+
+describe("a second user on the same phone", () => {
+  async function switchUserWithUnsyncedPee() {
+    const { dog, ownerClient: client } = await launchHousehold();
+    client.setOnline(false);
+    client.dispatch(logEntry({ dogId: dog.id, type: "pee" }));
+    await client.dispatch(signOut());
+    client.setOnline(true);
+    const { email } = await createUser("Robin");
+    await client.dispatch(signInWithPassword({ email, password: TEST_PASSWORD }));
+    await client.waitUntilSynced();
+    return { dog, client };
+  }
+
+  test("sees nothing of the first user's", async () => {
+    const { client } = await switchUserWithUnsyncedPee();
+    expect(client.store.getState().records).toEqual({});
+  });
+
+  test("sends nothing of the first user's", async () => {
+    const { dog } = await switchUserWithUnsyncedPee();
+    expect(await readServerRecords(dog.id, "entries")).toEqual([]);
+  });
 });

@@ -38,6 +38,11 @@ async function getScheduled(client) {
 
 const getScheduledTimes = async (client) => (await getScheduled(client)).map((reminder) => reminder.at);
 
+async function launchWithoutPermission() {
+  const notifier = createFakeNotifier({ permission: "undetermined" });
+  return (await launchSyncedClient({ records: ONE_DOSE_RECORDS, notifier })).client;
+}
+
 async function logPeeWithReminderOn(options) {
   const { client } = await launchSyncedClient(options);
   client.dispatch(preferencesChanged({ isPottyReminderEnabled: true }));
@@ -137,12 +142,12 @@ test.each([
   expect(household.client.services.notifier.calls.map(([method]) => method)).toEqual(["schedule", "cancel"]);
 });
 
-test("reminders are scheduled only once permission is granted", async () => {
-  const { client } = await launchSyncedClient({
-    records: ONE_DOSE_RECORDS,
-    notifier: createFakeNotifier({ permission: "undetermined" }),
-  });
-  expect(await getScheduled(client)).toHaveLength(0);
+test("nothing is scheduled without permission", async () => {
+  expect(await getScheduled(await launchWithoutPermission())).toEqual([]);
+});
+
+test("reminders are scheduled once permission is granted", async () => {
+  const client = await launchWithoutPermission();
   await client.dispatch(requestNotificationPermission());
   expect(await getScheduled(client)).toHaveLength(1);
 });
@@ -157,10 +162,7 @@ test("allowing exact alarms schedules each reminder again", async () => {
 });
 
 test("a reminder that failed to schedule is tried again", async () => {
-  const { client } = await launchSyncedClient({
-    records: ONE_DOSE_RECORDS,
-    notifier: createFakeNotifier({ permission: "undetermined" }),
-  });
+  const client = await launchWithoutPermission();
   jest.spyOn(client.services.notifier, "schedule").mockRejectedValueOnce(new Error("Injected failure"));
   await client.dispatch(requestNotificationPermission());
   await client.dispatch(refreshReminders());

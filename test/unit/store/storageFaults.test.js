@@ -45,7 +45,8 @@ async function logPeeOnFullStorage() {
   return client;
 }
 
-afterEach(() => jest.restoreAllMocks());
+// redux-persist prints each failed write.
+beforeAll(() => jest.spyOn(console, "error").mockImplementation(() => {}));
 
 describe("when the app stops after any storage write", () => {
   test("a logged entry is there at the next start", async () => {
@@ -118,8 +119,6 @@ describe("when the storage is full", () => {
   });
 
   test("Retry saves a changed preference once there is space", async () => {
-    // redux-persist prints each failed write.
-    jest.spyOn(console, "error").mockImplementation(() => {});
     const { client } = await launchSyncedClient();
     client.storage.remainingWriteCount = 0;
     client.dispatch(preferencesChanged({ appearance: "dark" }));
