@@ -1,5 +1,6 @@
 const path = require("node:path");
 const { version } = require("./package.json");
+const unusedAndroidPermissions = require("./plugins/unusedAndroidPermissions");
 
 const BRAND_COLOR = "#0F766E";
 const CAMERA_PERMISSION = "Wagday uses the camera to take your dog’s photo and to scan an invite code.";
@@ -29,12 +30,7 @@ module.exports = function createAppConfig({ projectRoot }) {
         monochromeImage: getAssetPath("adaptive-icon"),
       },
       permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
-      blockedPermissions: [
-        "android.permission.READ_EXTERNAL_STORAGE",
-        "android.permission.WRITE_EXTERNAL_STORAGE",
-        "android.permission.RECORD_AUDIO",
-        "android.permission.SYSTEM_ALERT_WINDOW",
-      ],
+      blockedPermissions: unusedAndroidPermissions,
     },
     plugins: [
       [
@@ -62,9 +58,13 @@ module.exports = function createAppConfig({ projectRoot }) {
         "expo-notifications",
         { icon: getAssetPath("notification-icon"), color: BRAND_COLOR, enableRemoteNotifications: false },
       ],
-      "expo-localization",
+      // The app is in English, so a right-to-left phone language must not mirror it.
+      ["expo-localization", { supportsRTL: false }],
+      // Registers the icon font at launch on iOS, so that the first screen does not wait for it.
+      "@react-native-vector-icons/material-design-icons",
       "@react-native-community/datetimepicker",
       `${rootDirectory}/plugins/withAsyncStorageSize`,
+      `${rootDirectory}/plugins/withLegacyCameraPermission`,
     ],
   };
 };
