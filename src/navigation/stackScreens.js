@@ -33,7 +33,9 @@ import { EvidenceScreen } from "@/screens/trends/EvidenceScreen";
 import { DogTabs } from "./DogTabs";
 import { ROUTES } from "./routeNames";
 
-const MODAL = { presentation: "fullScreenModal", animation: "slide_from_bottom" };
+// A pushed screen that looks like a modal. After a native modal, iOS would present every later screen, such as
+// one opened by a notification, as a page sheet, and refuse to show a Sheet during that transition.
+const MODAL = { animation: "slide_from_bottom", animationDuration: 300, gestureEnabled: false };
 
 const SIGNED_OUT_SCREENS = [
   { name: ROUTES.signIn, component: SignInScreen },

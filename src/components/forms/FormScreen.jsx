@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useFormState } from "react-hook-form";
-import { Keyboard } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Notice } from "@/components/ui/Notice";
@@ -37,10 +36,7 @@ export function FormScreen({
   const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
   const errorMessage = hasFieldErrors ? "Check the fields marked in red." : submission.errorMessage;
 
-  usePreventRemove(isDirty && !exit, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(isDirty && !exit, ({ data }) => setBlockedAction(data.action));
 
   const leaveScreen = useEffectEvent(() => {
     if (exit.reason === "discarded") navigation.dispatch(blockedAction);

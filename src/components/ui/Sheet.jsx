@@ -1,54 +1,50 @@
-import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACING } from "@/theme/metrics";
-import { createStyleHook } from "@/theme/useTheme";
-import { AppText } from "./AppText";
+import { useIsFocused } from "@react-navigation/native";
+import { createContext, useContext, useEffect, useLayoutEffect, useState } from "react";
+import { Keyboard, Modal } from "react-native";
+import { SheetPanel } from "./SheetPanel";
 
-/**
- * A bottom sheet, shown while it is mounted. Render it inside the screen that opens it, so that it can
- * appear above a native modal. It does not avoid the keyboard, so text input belongs on a FormScreen.
- */
-export function Sheet({ title, onClose, children }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+const SetNestedSheetContext = createContext(null);
+
+function ModalSheet(sheet) {
+  const [nestedSheet, setNestedSheet] = useState(null);
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   // The Modal itself is not animated: iOS ignores a navigation that starts while one is animating out.
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-
-      onRequestClose={onClose}
+      onRequestClose={(nestedSheet ?? sheet).onClose}
     >
-      <Animated.View
-        entering={FadeIn.duration(160)}
-        style={[styles.scrim, { paddingTop: insets.top + SPACING.gutter }]}
-      >
-        <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
-        <ScrollView
-          bounces={false}
-          onAccessibilityEscape={onClose}
-          style={styles.sheet}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
-        >
-          <AppText variant="name" role="heading">
-            {title}
-          </AppText>
-          {children}
-        </ScrollView>
-      </Animated.View>
+      <SetNestedSheetContext value={setNestedSheet}>
+        <SheetPanel {...sheet} isCovered={nestedSheet !== null} />
+      </SetNestedSheetContext>
+      {nestedSheet && <SheetPanel {...nestedSheet} />}
     </Modal>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.scrim },
-  sheet: {
-    flexGrow: 0,
-    borderTopLeftRadius: RADIUS.heroCard,
-    borderTopRightRadius: RADIUS.heroCard,
-    backgroundColor: colors.surface,
-  },
-  content: { paddingHorizontal: 20, paddingTop: 22, gap: 12 },
-}));
+/** Shares its parent's Modal. When two nested Modals unmount together, iOS leaves the outer one blocking all touches. */
+function NestedSheet(sheet) {
+  const setNestedSheet = useContext(SetNestedSheetContext);
+  useLayoutEffect(() => {
+    setNestedSheet(sheet);
+    return () => setNestedSheet(null);
+  }, [setNestedSheet, sheet]);
+  return null;
+}
+
+/** A bottom sheet, shown while it is mounted and its screen is focused. It can contain one other Sheet. */
+export function Sheet({ title, onClose, children }) {
+  const isFocused = useIsFocused();
+  const Container = useContext(SetNestedSheetContext) ? NestedSheet : ModalSheet;
+  if (!isFocused) return null;
+  return (
+    <Container title={title} onClose={onClose}>
+      {children}
+    </Container>
+  );
+}

@@ -11,7 +11,7 @@ import { Button } from "./Button";
 import { Chip, ChipRow } from "./Chip";
 import { Icon } from "./Icon";
 
-/** Each screen hosts the toast itself, because a toast at the root would be hidden under a native modal. */
+/** Each screen hosts the toast itself, so that it stays clear of that screen's footer or dock. */
 export function ToastHost({ bottomInset }) {
   const styles = useStyles();
   const toast = useContext(CurrentToastContext);
