@@ -33,14 +33,29 @@ export function useExternalRoutes(navigationRef, canNavigate) {
   );
 
   useEffect(() => {
-    if (!route || !canNavigate) return;
+    if (!route || !canNavigate) return undefined;
     if (hasRouteDog && route.dogId !== selectedDogId) {
-      dispatch(dogSelected(route.dogId));
-      return;
+      // Selecting a dog removes every screen, so a form with unsaved changes gets to ask first.
+      return closeScreens(navigationRef, () => dispatch(dogSelected(route.dogId)));
     }
     if (hasRouteDog || !route.dogId) openRoute(navigationRef, route);
     dispatch(routeHandled());
+    return undefined;
   }, [canNavigate, dispatch, hasRouteDog, navigationRef, route, selectedDogId]);
+}
+
+/**
+ * Pops to the first screen and calls onClosed. While a screen prevents that, it retries after each
+ * navigation, until the returned function is called.
+ */
+function closeScreens(navigationRef, onClosed) {
+  function popScreens() {
+    if (navigationRef.getRootState().index === 0) onClosed();
+    else navigationRef.dispatch(StackActions.popToTop());
+  }
+
+  popScreens();
+  return navigationRef.addListener("state", popScreens);
 }
 
 function openRoute(navigationRef, { name, params }) {
