@@ -4,6 +4,7 @@ export const SchedulableTriggerInputTypes = { DATE: "date" };
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn();
 export const scheduleNotificationAsync = jest.fn();
+export const getAllScheduledNotificationsAsync = jest.fn(async () => []);
 export const cancelScheduledNotificationAsync = jest.fn();
 export const getPermissionsAsync = jest.fn(async () => ({ status: "granted", granted: true }));
 export const requestPermissionsAsync = jest.fn();

@@ -26,6 +26,19 @@ test("cancel removes the notification with that id", async () => {
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith("id");
 });
 
+test("only Android schedules its stored notifications again at launch", async () => {
+  const at = Date.now() + 60_000;
+  const content = { title: "Title", body: "Body" };
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([
+    { identifier: "id", content, trigger: { type: "date", value: at } },
+  ]);
+  await createNotifier().requestPermission();
+  const expectedRequest = { identifier: "id", content, trigger: { date: at } };
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject(
+    Platform.OS === "android" ? [[expectedRequest]] : [],
+  );
+});
+
 test("creating the notifier does not ask for permission", () => {
   createNotifier();
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();

@@ -3,13 +3,31 @@ import { Platform } from "react-native";
 
 const CHANNEL_ID = "reminders";
 
-/** Android shows neither the permission prompt nor a notification without a channel. */
-async function createChannel() {
+/** Scheduling an id again replaces it. A past time is skipped, because iOS rejects it. */
+async function scheduleNotification(id, at, title, body) {
+  if (at <= Date.now()) return;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
+  });
+}
+
+/** A force stop cancels an Android app's alarms, and the library restores them only after a reboot or an update. */
+async function restoreAlarms() {
+  for (const { identifier, trigger, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    await scheduleNotification(identifier, trigger.value, content.title, content.body);
+  }
+}
+
+async function prepareAndroid() {
   if (Platform.OS !== "android") return;
+  // Android shows neither the permission prompt nor a notification without a channel.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: "Reminders",
     importance: Notifications.AndroidImportance.HIGH,
   });
+  await restoreAlarms();
 }
 
 function getPermissionName({ granted, canAskAgain }) {
@@ -19,7 +37,7 @@ function getPermissionName({ granted, canAskAgain }) {
 
 /** Local notifications. No push token is requested, so no push service is contacted. */
 export function createNotifier() {
-  const channelCreation = createChannel();
+  const preparation = prepareAndroid();
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -30,23 +48,20 @@ export function createNotifier() {
   });
 
   return {
-    /** Scheduling an id again replaces it. A past time is skipped, because iOS rejects it. */
     async schedule(id, at, title, body) {
-      await channelCreation;
-      if (at <= Date.now()) return;
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true },
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
-      });
+      await preparation;
+      await scheduleNotification(id, at, title, body);
     },
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    async cancel(id) {
+      await preparation;
+      await Notifications.cancelScheduledNotificationAsync(id);
+    },
     async getPermission() {
       const permission = getPermissionName(await Notifications.getPermissionsAsync());
       return { permission, isExact: (await Notifications.getExactAlarmPermissionsAsync()).granted };
     },
     async requestPermission() {
-      await channelCreation;
+      await preparation;
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
     requestExactAlarms: () => Notifications.requestExactAlarmPermissionsAsync(),
