@@ -1,12 +1,28 @@
 import { DAY_MS, MINUTE_MS } from "./timeUnits";
 
+// A medication's zone comes from another phone, and Hermes throws on a name that this phone's system lacks.
+// Each name added to the tz database since Android 7 maps to an older zone with the same current rules.
+const OLDER_ZONE_NAMES = {
+  "America/Ciudad_Juarez": "America/Denver",
+  "America/Coyhaique": "Etc/GMT+3",
+  "America/Nuuk": "America/Godthab",
+  "America/Punta_Arenas": "Etc/GMT+3",
+  "Asia/Atyrau": "Asia/Aqtau",
+  "Asia/Famagusta": "Asia/Nicosia",
+  "Asia/Qostanay": "Asia/Aqtobe",
+  "Asia/Yangon": "Asia/Rangoon",
+  "Europe/Kyiv": "Europe/Kiev",
+  "Europe/Saratov": "Europe/Samara",
+  "Pacific/Kanton": "Pacific/Enderbury",
+};
+
 const zoneCaches = new Map();
 
 // Only numeric fields are requested, because Hermes supports them without an Intl polyfill.
 function getZoneCache(timeZone) {
   if (!zoneCaches.has(timeZone)) {
     const dateTimeFormat = new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      timeZone: OLDER_ZONE_NAMES[timeZone] ?? timeZone,
       hour12: false,
       year: "numeric",
       month: "2-digit",
