@@ -22,12 +22,19 @@ export function subscribeToScreenReader(onChange) {
   return () => subscription.remove();
 }
 
-let isLaunchLinkHandled = false;
+// Android can start a new activity, with another launch link, while this module stays loaded.
+const reportedUrls = new Set();
 
 /** Reports the link that launched the app once, and then each link opened while it runs. */
 export function subscribeToLinks(onLink) {
-  if (!isLaunchLinkHandled) Linking.getInitialURL().then((url) => url && onLink(url));
-  isLaunchLinkHandled = true;
-  const subscription = Linking.addEventListener("url", ({ url }) => onLink(url));
+  function reportLink(url) {
+    reportedUrls.add(url);
+    onLink(url);
+  }
+
+  Linking.getInitialURL().then((url) => {
+    if (url && !reportedUrls.has(url)) reportLink(url);
+  });
+  const subscription = Linking.addEventListener("url", ({ url }) => reportLink(url));
   return () => subscription.remove();
 }
