@@ -28,7 +28,8 @@ export function CodeInput({ value, isInvalid, onChange }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
+        // caretHidden would also remove the Paste menu on Android.
+        selectionColor="transparent"
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
