@@ -3,8 +3,9 @@ import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsy
 import { ServiceError } from "@/features/errors/ServiceError";
 
 const PICKER_OPTIONS = { mediaTypes: ["images"], allowsEditing: true, aspect: [1, 1] };
-// At this size and quality, even an image of random noise stays under the 200,000 characters that the rules allow.
-const PHOTO_SIZE = 400;
+// The rules allow 200,000 base64 characters. At this size and quality, libjpeg encodes random noise in about
+// 83,000, or 171,000 without chroma subsampling.
+const PHOTO_SIZE = 360;
 const JPEG_QUALITY = 0.6;
 
 async function launchPicker(source) {
