@@ -5,7 +5,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** Below this window height, large controls use their compact size. */
 export const SHORT_SCREEN_HEIGHT = 720;
 
-/** Limits text scaling where a control has a fixed size. Other text scales to 200%. */
+export const MAX_FONT_SCALE = 2;
+
+/** Limits text scaling where a control has a fixed size. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 
 export const TYPOGRAPHY = {

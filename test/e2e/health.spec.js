@@ -9,7 +9,7 @@ test("acceptance 7: after the times are edited, the given row stays and future r
   const medication = buildMedication({ times: ["08:00", "20:00"], enteredAt: parseUtc("2027-01-08T07:00") });
   const { phone, dog } = await openToday({ records: { medications: [medication] } });
   await phone.tapButton(/^Ear drops/);
-  await phone.tapButton("Given Today, 08:00");
+  await phone.tapButton("Given Ear drops, 08:00");
   await phone.tapButton("Mark given");
 
   await phone.tapButton("Edit");
@@ -17,11 +17,11 @@ test("acceptance 7: after the times are edited, the given row stays and future r
   await phone.pickValue("Time 2", "21:00");
   await phone.tapButton("Save");
 
-  await expect(phone.getButton(/^(Today|Tomorrow), /)).toHaveText([
-    /Today, 08:00Given/,
-    /Today, 21:00/,
-    /Tomorrow, 09:00/,
-    /Tomorrow, 21:00/,
+  await expect(phone.getButton(/^(Tomorrow )?\d\d:\d\d/)).toHaveText([
+    /08:00.*Given/,
+    /21:00/,
+    /Tomorrow09:00/,
+    /Tomorrow21:00/,
   ]);
   await expect
     .poll(() => readServerRecords(dog.id, "medications"))

@@ -63,3 +63,11 @@ test("an unsynced entry has the pending dot", async () => {
   await openTab("Log");
   expect(screen.getByLabelText("Not synced yet")).toBeOnTheScreen();
 });
+
+test("Add entry starts from the day and type that Log shows", async () => {
+  const { client } = await renderApp();
+  await openTab("Log");
+  for (const option of ["Thursday 7 January", "Meal"]) await selectOption(option);
+  for (const name of ["Add entry", "Save"]) await pressButton(name);
+  expect(client.getEntries()).toMatchObject([{ type: "meal", startAt: NOW - DAY_MS }]);
+});

@@ -57,6 +57,33 @@ test.each([
   expect(client.getEntries().at(-1).type).toBe(expectedType);
 });
 
+test("a pee while the dog is marked asleep offers to stop the sleep", async () => {
+  const { client } = await renderWithTimer("sleep");
+  await pressQuickLog("Pee");
+  await pressButton("Stop sleep");
+  expect(client.getEntries()[0]).toMatchObject({ type: "sleep", endAt: NOW });
+});
+
+test("a stop does not offer the pee that was just logged", async () => {
+  await renderWithTimer("sleep");
+  await pressQuickLog("Pee");
+  await pressButton("Stop sleep");
+  expect(queryButton("Log pee")).toBeNull();
+});
+
+test("stopping the crate offers to stop the sleep too", async () => {
+  await renderWithTimer("sleep");
+  await pressQuickLog("Crate");
+  await pressButton("Stop Crate timer");
+  expect(queryButton("Stop sleep")).toBeOnTheScreen();
+});
+
+test("Today opens the Timer screen of a type that is not running", async () => {
+  await renderApp();
+  await pressButton(/Play.*None today/);
+  expect(queryButton("Add a past one")).toBeOnTheScreen();
+});
+
 test("a pee on a walk is outside even for a dog that uses a pad", async () => {
   const { client } = await renderWithTimer("walk", { dogFields: { defaultPottyLocation: "inside" } });
   await pressButton(/On a walk/);
@@ -64,8 +91,14 @@ test("a pee on a walk is outside even for a dog that uses a pad", async () => {
   expect(client.getEntries().at(-1)).toMatchObject({ type: "pee", location: "outside" });
 });
 
+test("a running food wait keeps Today awake", async () => {
+  const { services } = await renderWithTimer("foodWait");
+  expect(services.keepScreenAwake).toHaveBeenCalledTimes(1);
+});
+
 test("a running food wait keeps its screen awake", async () => {
   const { services } = await renderWithTimer("foodWait");
+  services.keepScreenAwake.mockClear();
   await pressButton(/Waiting for food/);
   expect(services.keepScreenAwake).toHaveBeenCalledTimes(1);
 });
@@ -86,13 +119,13 @@ test("a caregiver gets no Edit on another member's timer", async () => {
 describe("the correction prompt", () => {
   test("accepts an end for a timer left running for 9 days", async () => {
     const { client } = await renderWithTimer("crate", { ageMs: 9 * DAY_MS });
-    await pickValue("Ended", "2026-12-30T12:00");
+    await pickValue("Set the end time", "2026-12-30T12:00");
     expect(client.getEntries()).toMatchObject([{ endAt: parseUtc("2026-12-30T12:00") }]);
   });
 
   test("rejects an end before the start", async () => {
     await renderWithTimer("crate", { ageMs: 13 * HOUR_MS });
-    await pickValue("Ended", "2027-01-07T20:00");
+    await pickValue("Set the end time", "2027-01-07T20:00");
     expect(screen.getByText("The end must be after the start.")).toBeOnTheScreen();
   });
 

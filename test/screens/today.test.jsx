@@ -76,6 +76,17 @@ test("a suggested time that has passed says by how much", async () => {
   expect(screen.getByText("25 min past the suggested time")).toBeOnTheScreen();
 });
 
+test("a suggested time from an earlier day names that day", async () => {
+  await renderApp({ records: { entries: [buildEntry("pee", NOW - 24 * HOUR_MS)] } });
+  expect(screen.getByText("Due Yesterday")).toBeOnTheScreen();
+});
+
+test("Last meal opens the meals in Log", async () => {
+  await renderApp();
+  await pressButton(/^Last meal/);
+  expect(screen.getByRole("radio", { name: "Meal" })).toBeChecked();
+});
+
 test("the day's totals restart when Today stays open past midnight", async () => {
   const now = parseUtc("2027-01-08T23:59");
   await renderApp({ now, records: { entries: [buildEntry("pee", now)] } });

@@ -1,8 +1,16 @@
 import { screen } from "@testing-library/react-native";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/features/time/timeUnits";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@/features/time/timeUnits";
 import { NOW } from "../fakes/createTestClient";
 import { buildEntry, CAREGIVER } from "../fakes/recordBuilders";
-import { fillField, openTab, pressButton, renderApp, selectOption } from "./support";
+import {
+  advanceClock,
+  fillField,
+  openTab,
+  pressButton,
+  queryButton,
+  renderApp,
+  selectOption,
+} from "./support";
 
 async function openTraining(options) {
   const app = await renderApp(options);
@@ -17,6 +25,7 @@ async function practiseSit(durationMs) {
   await pressButton("Start");
   jest.setSystemTime(NOW + durationMs);
   await pressButton("Finish");
+  await advanceClock(SECOND_MS);
   await selectOption("4 of 5, Good");
   return app;
 }
@@ -32,7 +41,7 @@ test("three spellings of a command share one card with this week's minutes", asy
   });
   await openTraining({ records: { entries } });
   expect(screen.getByRole("button", { name: /Sit/ })).toHaveTextContent(
-    /Practised yesterday 10 min this week/,
+    /Practised yesterday.*10 min this week/,
   );
 });
 
@@ -42,6 +51,14 @@ test("a practice saves an ordinary training entry", async () => {
   expect(client.getEntries()).toMatchObject([
     { type: "training", command: "Sit", score: 4, startAt: NOW, endAt: NOW + 3 * MINUTE_MS },
   ]);
+});
+
+test("a double tap on Start does not finish the practice", async () => {
+  await openTraining();
+  await pressButton("Practise");
+  await selectOption("Sit");
+  for (const name of ["Start", "Finish"]) await pressButton(name);
+  expect(queryButton("Finish")).toBeOnTheScreen();
 });
 
 test("the screen may sleep again once the stopwatch stops", async () => {
@@ -62,6 +79,13 @@ test("a practice's note outlasts closing its screen", async () => {
   await pressButton("Close");
   await pressButton(/Practising Sit/);
   expect(screen.getByDisplayValue("Quick today")).toBeOnTheScreen();
+});
+
+test("Today leads back to an unsaved practice", async () => {
+  await practiseSit(MINUTE_MS);
+  await pressButton("Close");
+  await openTab("Today");
+  expect(queryButton(/Practising Sit/)).toBeOnTheScreen();
 });
 
 test("Practised today dates an item and starts it", async () => {

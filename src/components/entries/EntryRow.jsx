@@ -35,7 +35,9 @@ export function EntryRow({
     <ListRow
       leading={leading}
       title={ENTRY_TYPES[entry.type].label}
-      subtitle={joinDetails([timeText, describeEntryFields(entry), contextText, entry.note, authorName])}
+      subtitle={joinDetails([timeText, describeEntryFields(entry), contextText, authorName])}
+      detail={entry.note}
+      detailColor="text"
       hasChevron={false}
       onPress={openEntry}
       accessory={

@@ -1,11 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ProgressRing } from "@/components/charts/ProgressRing";
 import { AppText } from "@/components/ui/AppText";
 import { ENTRY_TYPES } from "@/features/entries/entryTypes";
 import { formatStopwatch } from "@/features/time/formatDuration";
 import { HOUR_MS } from "@/features/time/timeUnits";
 import { useElapsedMs } from "@/hooks/useClock";
-import { SHORT_SCREEN_HEIGHT } from "@/theme/metrics";
+import { useIsShortScreen } from "@/hooks/useWindowLayout";
 import { EntryTypeDisc } from "./EntryTypeDisc";
 
 const IDLE_TIMER = { startAt: 0, endAt: 0 };
@@ -13,7 +13,7 @@ const IDLE_TIMER = { startAt: 0, endAt: 0 };
 /** A large stopwatch for `timer` ({ startAt, endAt }, or null when idle). The ring is full at fullMs. */
 export function StopwatchRing({ type, timer, fullMs, caption }) {
   const elapsedMs = useElapsedMs(timer ?? IDLE_TIMER);
-  const size = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 204 : 232;
+  const size = useIsShortScreen() ? 212 : 232;
   const fontSize = size * (elapsedMs < HOUR_MS ? 0.22 : 0.16);
   return (
     <View accessible role="timer" style={styles.container}>
@@ -23,8 +23,13 @@ export function StopwatchRing({ type, timer, fullMs, caption }) {
         progress={elapsedMs / fullMs}
         color={ENTRY_TYPES[type].color}
       >
-        <EntryTypeDisc type={type} size={46} />
-        <AppText variant="figure" isTabular allowFontScaling={false} style={[styles.figure, { fontSize }]}>
+        <EntryTypeDisc type={type} size={size * 0.19} />
+        <AppText
+          variant="figure"
+          isTabular
+          allowFontScaling={false}
+          style={[styles.figure, { fontSize, lineHeight: size * 0.25 }]}
+        >
           {formatStopwatch(elapsedMs)}
         </AppText>
         <AppText
@@ -32,7 +37,7 @@ export function StopwatchRing({ type, timer, fullMs, caption }) {
           align="center"
           numberOfLines={2}
           isCompact
-          style={{ maxWidth: size * 0.66 }}
+          style={[styles.caption, { maxWidth: size * 0.66 }]}
         >
           {caption}
         </AppText>
@@ -43,5 +48,6 @@ export function StopwatchRing({ type, timer, fullMs, caption }) {
 
 const styles = StyleSheet.create({
   container: { alignItems: "center", paddingTop: 6, paddingBottom: 10 },
-  figure: { lineHeight: 62, letterSpacing: -1.2 },
+  caption: { marginBottom: 16 },
+  figure: { letterSpacing: -1.2 },
 });

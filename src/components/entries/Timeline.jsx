@@ -1,11 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import { memo } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GivenDoseRow } from "@/components/medications/GivenDoseRow";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { useFormatter } from "@/hooks/useClock";
+import { useFontScale } from "@/hooks/useWindowLayout";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
 import { createStyleHook } from "@/theme/useTheme";
 import { EntryRow } from "./EntryRow";
@@ -23,7 +24,7 @@ function DayHeading({ date }) {
 const TimelineEntry = memo(function TimelineEntry({ entry, at, durationMs }) {
   const styles = useStyles();
   const formatter = useFormatter();
-  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
+  const fontScale = useFontScale(COMPACT_MAX_FONT_SCALE);
   const isSplit = entry.endAt === null ? at > entry.startAt : durationMs < entry.endAt - entry.startAt;
   const startText = formatter.formatTime(entry.startAt);
   const spanText =

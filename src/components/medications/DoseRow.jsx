@@ -1,61 +1,44 @@
 import { useState } from "react";
-import { shallowEqual, useSelector } from "react-redux";
-import { PendingDot } from "@/components/sync/PendingDot";
-import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
-import { ListRow } from "@/components/ui/ListRow";
-import { describeDoseStatus, isGivenTwice } from "@/features/medications/describeMedication";
 import { isMarkableSoon } from "@/features/medications/findCurrentDoses";
-import { useCalendar, useNow } from "@/hooks/useClock";
+import { useFormatter, useNow } from "@/hooks/useClock";
 import { useMarkDose } from "@/hooks/useMarkDose";
-import { selectMemberName } from "@/store/selectors/dogSelectors";
+import { DoseListRow } from "./DoseListRow";
 import { DoseSheet } from "./DoseSheet";
-import { DOSE_STATUS_ICONS } from "./doseStatusIcons";
 
-/** A dose with Given and Skip. A tap on the row, or Given on a missed dose, opens its sheet. */
-export function DoseRow({ row, title }) {
+/** A dose with Given and Skip. A tap on the row, or Given on a missed or distant dose, opens its sheet. */
+export function DoseRow({ row, title, timeText }) {
   const now = useNow();
-  const calendar = useCalendar();
   const markDose = useMarkDose();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const memberNames = useSelector(
-    (state) => row.marks.map((mark) => selectMemberName(state, mark.dogId, mark.byUserId)),
-    shallowEqual,
-  );
+  const doseLabel = `${row.medication.name}, ${useFormatter().formatRecentTime(row.dueAt)}`;
+  const isOnTime = row.status === "due" && isMarkableSoon(row, now);
   const isUnmarked = row.status === "due" || row.status === "missed";
 
   return (
     <>
-      <ListRow
-        {...DOSE_STATUS_ICONS[row.status]}
+      <DoseListRow
+        row={row}
         title={title}
-        subtitle={describeDoseStatus(row, { ...calendar, memberNames })}
+        timeText={timeText}
         hasChevron={false}
         onPress={() => setIsSheetOpen(true)}
-        accessory={
-          <>
-            {row.marks.map((mark) => (
-              <PendingDot key={mark.id} collection="doses" record={mark} />
-            ))}
-            {isGivenTwice(row) && <Badge label="Twice?" tone="warning" />}
-          </>
-        }
         controls={
           isUnmarked && (
             <>
               <Button
                 label="Skip"
-                aria-label={`Skip ${title}`}
+                aria-label={`Skip ${doseLabel}`}
                 variant="tonal"
                 isSmall
                 onPress={() => markDose(row, "skipped")}
               />
               <Button
                 label="Given"
-                aria-label={`Given ${title}`}
+                aria-label={`Given ${doseLabel}`}
                 variant={isMarkableSoon(row, now) ? "filled" : "tonal"}
                 isSmall
-                onPress={() => (row.status === "missed" ? setIsSheetOpen(true) : markDose(row, "given"))}
+                onPress={() => (isOnTime ? markDose(row, "given") : setIsSheetOpen(true))}
               />
             </>
           )

@@ -4,12 +4,15 @@ import { FieldFrame } from "@/components/forms/FieldFrame";
 import { PickerInput } from "@/components/forms/PickerField";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { ChipGroup } from "@/components/ui/Chip";
 import { Columns } from "@/components/ui/Columns";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
 import { resolvePickedTime } from "@/features/entries/entryTimeRules";
 import { describeDoseStatus, describeMark, isGivenTwice } from "@/features/medications/describeMedication";
+import { isMarkableSoon } from "@/features/medications/findCurrentDoses";
+import { formatDuration } from "@/features/time/formatDuration";
 import { useCalendar, useNow } from "@/hooks/useClock";
 import { useDeleteRecord } from "@/hooks/useDeleteRecord";
 import { useIsOwner, useMemberName } from "@/hooks/useDog";
@@ -49,12 +52,14 @@ function MarkControls({ row, onMarked }) {
   const { getNow } = useServices();
   const { today, timeZone } = useCalendar();
   const [givenAt, setGivenAt] = useState(null);
-  const [errorMessage, setErrorMessage] = useState(null);
+  const errorMessage = givenAt > getNow() ? "That time hasn’t happened yet." : null;
+  const timeOptions = [
+    { value: null, label: "Just now" },
+    { value: row.dueAt, label: "On time" },
+  ];
 
   function changeGivenAt(pickedAt) {
-    const resolvedAt = resolvePickedTime({ pickedAt, previousAt: givenAt ?? now, now: getNow(), timeZone });
-    setGivenAt(resolvedAt);
-    setErrorMessage(resolvedAt > getNow() ? "That time hasn’t happened yet." : null);
+    setGivenAt(resolvePickedTime({ pickedAt, previousAt: givenAt ?? now, now: getNow(), timeZone }));
   }
 
   function saveMark(status, at) {
@@ -68,12 +73,12 @@ function MarkControls({ row, onMarked }) {
         <PickerInput
           label="Time given"
           mode="datetime"
-          placeholder="Now"
-          value={givenAt}
+          value={givenAt ?? now}
           maxDate={today.date}
           isInvalid={Boolean(errorMessage)}
           onChange={changeGivenAt}
         />
+        {row.dueAt < now && <ChipGroup options={timeOptions} value={givenAt} onChange={setGivenAt} />}
       </FieldFrame>
       <Columns>
         {row.status !== "skipped" && (
@@ -93,6 +98,7 @@ function MarkControls({ row, onMarked }) {
 export function DoseSheet({ row, onClose }) {
   const calendar = useCalendar();
   const isOnline = useSelector(selectIsOnline);
+  const now = useNow();
   const isGiven = row.status === "given";
   return (
     <Sheet title={row.medication.name} onClose={onClose}>
@@ -110,6 +116,13 @@ export function DoseSheet({ row, onClose }) {
         <Notice
           tone="warning"
           message={`${describeDoseStatus(row, calendar)}, because the time was changed that day.`}
+        />
+      )}
+      {row.status === "due" && !isMarkableSoon(row, now) && (
+        <Notice
+          tone="warning"
+          icon="clock-outline"
+          message={`This dose isn’t due for another ${formatDuration(row.dueAt - now)}.`}
         />
       )}
       {!isOnline && !isGiven && (

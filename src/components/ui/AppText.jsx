@@ -1,5 +1,5 @@
 import { Text } from "react-native";
-import { COMPACT_MAX_FONT_SCALE, TYPOGRAPHY } from "@/theme/metrics";
+import { COMPACT_MAX_FONT_SCALE, MAX_FONT_SCALE, TYPOGRAPHY } from "@/theme/metrics";
 import { useTheme } from "@/theme/useTheme";
 
 const SECONDARY_VARIANTS = ["secondary", "label", "caption"];
@@ -11,7 +11,7 @@ export function AppText({ variant = "body", color, align, isTabular, isCompact, 
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? "textSecondary" : "text";
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : 2}
+      maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color ?? defaultColor], textAlign: align },

@@ -61,7 +61,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
-    paddingHorizontal: 12,
+    paddingHorizontal: 8,
     paddingVertical: 6,
     borderRadius: RADIUS.largeButton,
     flexDirection: "row",

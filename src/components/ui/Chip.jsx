@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
 /** A chip that is given isSelected is one of several choices; without it, the chip is a button. */
-export function Chip({ label, icon, isSelected, isInverse = false, onPress, ...pressableProps }) {
+export function Chip({ label, icon, isSelected, isInverse = false, onPress, style, ...pressableProps }) {
   const styles = useStyles();
   const { haptics } = useServices();
   const unselectedColor = isInverse ? "onInverseSurface" : "text";
@@ -25,7 +25,7 @@ export function Chip({ label, icon, isSelected, isInverse = false, onPress, ...p
       aria-checked={isSelected}
       hitSlop={4}
       onPress={handlePress}
-      style={[styles.chip, isInverse && styles.inverse, isSelected && styles.selected]}
+      style={[styles.chip, isInverse && styles.inverse, isSelected && styles.selected, style]}
       {...pressableProps}
     >
       {icon && <Icon name={icon} size={16} color={contentColor} />}

@@ -1,10 +1,11 @@
 import { Children } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme/metrics";
+import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "@/hooks/useWindowLayout";
+import { SPACING } from "@/theme/metrics";
 
 /** Gives each child an equal share of the width. With large text they stack instead. */
 export function Columns({ children }) {
-  const isStacked = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
+  const isStacked = useIsLargeText();
   if (isStacked) return <View style={styles.stack}>{children}</View>;
   return (
     <View style={styles.row}>

@@ -1,12 +1,18 @@
 import { StyleSheet, View } from "react-native";
+import { useFontScale, useIsLargeText } from "@/hooks/useWindowLayout";
 import { AppPressable } from "./AppPressable";
 import { AppText } from "./AppText";
+import { DetailsText } from "./DetailsText";
 import { Icon } from "./Icon";
 import { IconDisc } from "./IconDisc";
 
+const LEADING_WIDTH = 50;
+const MIN_TEXT_WIDTH = 88;
+
 /**
- * A row with an icon disc (or a `leading` element), a title and a subtitle. `accessory` shows a value or
- * badge inside the pressable area; `controls` holds buttons, which stay separate for a screen reader.
+ * A row with an icon disc (or a `leading` element), a title, a subtitle and a third line, `detail`.
+ * `accessory` shows a value or badge inside the pressable area; `controls` holds buttons, which stay separate
+ * for a screen reader. They move below the text when they would squeeze it, and always with hasLongText.
  */
 export function ListRow({
   icon,
@@ -15,11 +21,20 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  detail,
+  detailColor,
   accessory,
   controls,
+  hasLongText = false,
   onPress,
   hasChevron = Boolean(onPress) && !controls,
 }) {
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
+  const contentStyle = [
+    styles.content,
+    { flexBasis: hasLongText ? "100%" : LEADING_WIDTH + MIN_TEXT_WIDTH * fontScale },
+  ];
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} color={iconColor} />)}
@@ -27,36 +42,41 @@ export function ListRow({
         <AppText variant="row" color={titleColor}>
           {title}
         </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={3}>
-            {subtitle}
-          </AppText>
-        )}
+        {Boolean(subtitle) && <DetailsText text={subtitle} />}
+        {Boolean(detail) && <DetailsText text={detail} color={detailColor} />}
+        {isLargeText && accessory && <View style={styles.inlineGroup}>{accessory}</View>}
       </View>
-      {accessory}
+      {!isLargeText && accessory}
       {hasChevron && <Icon name="chevron-right" size={20} color="textSecondary" />}
     </>
   );
   return (
     <View style={styles.row}>
       {onPress ? (
-        <AppPressable isWide onPress={onPress} style={styles.content}>
+        <AppPressable isWide onPress={onPress} style={contentStyle}>
           {content}
         </AppPressable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}
-      {controls}
+      {controls && <View style={[styles.inlineGroup, styles.controls]}>{controls}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 8 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: 8,
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 58,
     paddingVertical: 9,
     flexDirection: "row",
@@ -64,4 +84,6 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   text: { flex: 1 },
+  inlineGroup: { flexDirection: "row", alignItems: "center", gap: 8 },
+  controls: { paddingVertical: 9 },
 });

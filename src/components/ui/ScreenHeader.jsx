@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import { selectDogs, selectSelectedDog } from "@/store/selectors/dogSelectors";
 import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -15,41 +17,56 @@ export function BackButton({ icon = "chevron-left" }) {
   return <IconButton icon={icon} label={BACK_LABELS[icon]} onPress={() => navigation.goBack()} />;
 }
 
-/** The large title of a tab. Children are the controls on the right. */
-export function PageHeader({ title, leading, children }) {
+/** With isAboutDog, a user who has several dogs sees the selected one's name under the title. */
+function HeaderTitle({ title, isAboutDog, variant, align }) {
+  const dogName = useSelector((state) =>
+    isAboutDog && selectDogs(state).length > 1 ? selectSelectedDog(state)?.name : null,
+  );
   return (
-    <HeaderRow>
-      {leading}
+    <View style={styles.title}>
       <AppText
-        variant="pageTitle"
+        variant={variant}
         role="heading"
+        align={align}
         numberOfLines={1}
         adjustsFontSizeToFit
         isCompact
-        style={styles.title}
       >
         {title}
       </AppText>
+      {dogName && (
+        <AppText
+          variant="control"
+          color="primary"
+          align={align}
+          numberOfLines={1}
+          isCompact
+          style={styles.dogName}
+        >
+          {dogName}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The large title of a tab. Children are the controls on the right. */
+export function PageHeader({ leading, children, ...titleProps }) {
+  return (
+    <HeaderRow>
+      {leading}
+      <HeaderTitle variant="pageTitle" {...titleProps} />
       {children}
     </HeaderRow>
   );
 }
 
 /** The centred title of a pushed or modal screen. A child is the control on the right. */
-export function DetailHeader({ title, backIcon, children }) {
+export function DetailHeader({ backIcon, children, ...titleProps }) {
   return (
     <HeaderRow>
       <BackButton icon={backIcon} />
-      <AppText
-        variant="cardTitle"
-        role="heading"
-        align="center"
-        numberOfLines={1}
-        isCompact
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      <HeaderTitle variant="cardTitle" align="center" {...titleProps} />
       <View style={styles.trailing}>{children}</View>
     </HeaderRow>
   );
@@ -65,5 +82,6 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   title: { flex: 1 },
+  dogName: { marginTop: -2 },
   trailing: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -15,7 +15,6 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
           onValueChange={onChange}
           trackColor={{ true: colors.primary, false: colors.switchTrack }}
           thumbColor={LIGHT_COLORS.surface}
-          style={{ alignSelf: "center" }}
         />
       }
     />

@@ -18,14 +18,19 @@ const RECENT_DOSE_COUNT = 10;
 
 const sortNewestFirst = (records, field) => sort(records, (record) => record[field]).reverse();
 
-function listRoutineFigures({ periods, timeZone, now }) {
-  const { successRate, accidentCount, averageGapMs, longestNight } = getPottyTrends(periods, timeZone);
+function listRoutineFigures({ dog, periods, timeZone, now }) {
+  const { successRate, onTargetRate, accidentCount, averageGapMs, longestNight } = getPottyTrends(
+    periods,
+    timeZone,
+  );
   const activities = getActivityTrends(periods, now).filter(({ averageMs }) => averageMs > 0);
   const figures = [
     successRate !== null && { label: "Potty success rate", value: `${successRate}%` },
+    dog.defaultPottyLocation === "inside" &&
+      onTargetRate !== null && { label: "On target, counting the pad", value: `${onTargetRate}%` },
     periods.current.loggedDayCount > 0 && { label: "Accidents", value: accidentCount },
     averageGapMs && { label: "Average daytime gap", value: formatDuration(averageGapMs) },
-    longestNight && { label: "Longest night", value: formatDuration(longestNight.durationMs) },
+    longestNight && { label: "Longest night gap", value: formatDuration(longestNight.durationMs) },
     ...activities.map(({ type, averageMs }) => ({
       label: `${ENTRY_TYPES[type].label} time a day`,
       value: formatDuration(averageMs),

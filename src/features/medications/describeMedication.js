@@ -1,5 +1,5 @@
 import { getLocalDate } from "@/features/time/calendar";
-import { formatCount, formatInlineName, joinDetails, joinWithAnd } from "@/utils/text";
+import { formatCount, formatInlineName, joinWithAnd } from "@/utils/text";
 import { INTERVAL_KINDS, isIntervalSchedule } from "./scheduleVersions";
 
 /** Returns "active", "paused" or "finished". */
@@ -42,15 +42,12 @@ export function describeMark(mark, { memberName, formatter, timeZone }) {
   return `Given ${dayText}at ${formatter.formatTime(mark.at)} by ${formatInlineName(memberName)}`;
 }
 
-/** memberNames holds the name for each of the row's marks. */
+/** What became of a dose, or null while it is due. memberNames holds the name for each of the row's marks. */
 export function describeDoseStatus(row, { memberNames, formatter, timeZone }) {
   if (row.status === "covered") return `Covered by the ${formatter.formatTime(row.coveredByAt)} dose`;
-  if (row.marks.length === 0) return joinDetails([row.status === "missed" && "Missed", row.dose]);
+  if (row.marks.length === 0) return row.status === "missed" ? "Missed" : null;
   const decidingMarks = row.marks.filter((mark) => mark.status === row.status);
-  return joinDetails([
-    ...decidingMarks.map((mark, index) =>
-      describeMark(mark, { memberName: memberNames[index], formatter, timeZone }),
-    ),
-    row.dose,
-  ]);
+  return decidingMarks
+    .map((mark, index) => describeMark(mark, { memberName: memberNames[index], formatter, timeZone }))
+    .join("\n");
 }

@@ -1,17 +1,18 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { ProgressRing } from "@/components/charts/ProgressRing";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Screen } from "@/components/ui/Screen";
 import { Waves } from "@/components/ui/Waves";
-import { RADIUS, SHORT_SCREEN_HEIGHT } from "@/theme/metrics";
+import { useIsShortScreen } from "@/hooks/useWindowLayout";
+import { RADIUS } from "@/theme/metrics";
 import { createStyleHook } from "@/theme/useTheme";
 
 /** The layout of the screens before the dog list: the logo, a title, one sentence and a card. */
 export function AuthScreen({ header, title, message, children }) {
   const styles = useStyles();
-  const hasTopMargin = useWindowDimensions().height >= SHORT_SCREEN_HEIGHT && !header;
+  const hasTopMargin = !useIsShortScreen() && !header;
   return (
     <Screen background={<Waves isFullScreen />} header={header}>
       <View style={[styles.hero, hasTopMargin && styles.spacedHero]}>

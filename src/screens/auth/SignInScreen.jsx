@@ -14,6 +14,7 @@ import { selectPendingRoute } from "@/store/selectors/sessionSelectors";
 import { createAccount, requestSignInCode, signInWithPassword } from "@/store/thunks/accountThunks";
 import { AUTH_ERROR_MESSAGES, MISMATCH_MESSAGE } from "./authErrorMessages";
 import { AuthScreen } from "./AuthScreen";
+import { DisplayNameField } from "./DisplayNameField";
 
 export function SignInScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -54,13 +55,8 @@ export function SignInScreen({ navigation }) {
         />
       )}
       {isSignUp && (
-        <TextField
+        <DisplayNameField
           control={form.control}
-          name="displayName"
-          label="Your name"
-          autoComplete="given-name"
-          autoCapitalize="words"
-          autoFocus
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("email")}

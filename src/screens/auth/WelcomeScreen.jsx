@@ -1,5 +1,4 @@
 import { useDispatch } from "react-redux";
-import { TextField } from "@/components/forms/TextField";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { displayNameFormSchema } from "@/features/accounts/accountSchemas";
@@ -9,6 +8,7 @@ import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { updateDisplayName } from "@/store/thunks/accountThunks";
 import { signOut } from "@/store/thunks/sessionThunks";
 import { AuthScreen } from "./AuthScreen";
+import { DisplayNameField } from "./DisplayNameField";
 
 /** Asks for the name of an account that has none yet. */
 export function WelcomeScreen() {
@@ -23,15 +23,7 @@ export function WelcomeScreen() {
       title="Welcome"
       message="Your name shows beside what you log, so everyone knows who did what."
     >
-      <TextField
-        control={form.control}
-        name="displayName"
-        label="Your name"
-        autoComplete="given-name"
-        autoCapitalize="words"
-        autoFocus
-        onSubmitEditing={submission.submit}
-      />
+      <DisplayNameField control={form.control} onSubmitEditing={submission.submit} />
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <Button label="Continue" isLoading={submission.isRunning} onPress={submission.submit} />
       <Button label="Use another account" variant="text" onPress={() => signOutAction.run()} />

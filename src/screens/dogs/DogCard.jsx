@@ -6,6 +6,7 @@ import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
+import { DetailsText } from "@/components/ui/DetailsText";
 import { Icon } from "@/components/ui/Icon";
 import { StatStrip } from "@/components/ui/StatStrip";
 import { formatAge } from "@/features/dogs/dogProfile";
@@ -64,10 +65,10 @@ export function DogCard({ dog }) {
         <View style={styles.row}>
           <DogAvatar dogId={dog.id} size={62} />
           <View style={styles.text}>
-            <AppText variant="name" numberOfLines={2} isCompact>
+            <AppText variant="name" isCompact>
               {dog.name}
             </AppText>
-            {subtitle !== "" && <AppText variant="secondary">{subtitle}</AppText>}
+            {subtitle !== "" && <DetailsText text={subtitle} />}
           </View>
           {!isOwner && <Badge label="Caregiver" />}
           <Icon name="chevron-right" color="textSecondary" />

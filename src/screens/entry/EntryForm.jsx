@@ -7,7 +7,10 @@ import { TextField } from "@/components/forms/TextField";
 import { Card } from "@/components/ui/Card";
 import { entryFormSchema } from "@/features/entries/entryFormSchema";
 import { createEntryFormValues, getEntryFields } from "@/features/entries/entryFormValues";
+import { MAX_BACKDATE_DAYS } from "@/features/entries/entryTimeRules";
 import { ENTRY_TYPES } from "@/features/entries/entryTypes";
+import { countDaysBetween, getInstant, getLocalTime } from "@/features/time/calendar";
+import { useCalendar } from "@/hooks/useClock";
 import { useDeleteRecord } from "@/hooks/useDeleteRecord";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useServices } from "@/hooks/useServices";
@@ -19,20 +22,29 @@ import { EntryDetailFields } from "./EntryDetailFields";
 import { EntryTimeFields } from "./EntryTimeFields";
 import { EntryTypeField } from "./EntryTypeField";
 
-export function EntryForm({ dog, entry, initialType, shouldFocusNote }) {
+/** The current time of day on an earlier `date`. Returns null for today, and for a date beyond the 7-day limit. */
+function getBackdatedValues(date, now, { today, timeZone }) {
+  const dayCount = countDaysBetween(date, today.date);
+  if (dayCount === 0 || dayCount >= MAX_BACKDATE_DAYS) return null;
+  return { startAt: getInstant(date, getLocalTime(now, timeZone), timeZone), isStartAutomatic: false };
+}
+
+export function EntryForm({ dog, entry, initialType, initialDate, shouldFocusNote }) {
   const dispatch = useDispatch();
   const store = useStore();
   const { getNow } = useServices();
   const { showToast } = useToast();
   const deleteEntry = useDeleteRecord("entries");
-  const [defaultValues] = useState(() =>
-    createEntryFormValues({
+  const calendar = useCalendar();
+  const [defaultValues] = useState(() => ({
+    ...createEntryFormValues({
       entry,
       type: initialType,
       defaultPottyLocation: dog.defaultPottyLocation,
       now: getNow(),
     }),
-  );
+    ...(initialDate && getBackdatedValues(initialDate, getNow(), calendar)),
+  }));
   const getTimerStatus = (type) => ({
     isRunning: selectRunningTimer(store.getState(), dog.id, type) !== null,
     previousEndAt: selectPreviousTimerEndAt(store.getState(), dog.id, type),

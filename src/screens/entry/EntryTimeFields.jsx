@@ -31,7 +31,7 @@ export function EntryTimeFields({ form, type, entry }) {
   const { today, timeZone } = useCalendar();
   const start = useController({ control, name: "startAt" });
   const end = useController({ control, name: "endAt" });
-  const [selectedShiftMs, setSelectedShiftMs] = useState(0);
+  const [selectedShiftMs, setSelectedShiftMs] = useState(form.getValues("isStartAutomatic") ? 0 : null);
   const durationUnit = DURATION_UNITS[type];
   const lengthMs = end.field.value && end.field.value - start.field.value;
   const resolvePick = (pickedAt, previousAt) =>

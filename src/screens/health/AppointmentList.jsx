@@ -5,20 +5,26 @@ import { PagedRowGroup } from "@/components/ui/PagedRowGroup";
 import { APPOINTMENT_STATUS_LABELS, groupAppointments } from "@/features/health/appointments";
 import { useFormatter, useNow } from "@/hooks/useClock";
 import { useIsOwner } from "@/hooks/useDog";
+import { useToast } from "@/hooks/useToast";
 import { ROUTES } from "@/navigation/routeNames";
 import { saveRecord } from "@/store/thunks/recordThunks";
-import { joinDetails } from "@/utils/text";
 
 export function AppointmentList({ records }) {
   const dispatch = useDispatch();
   const formatter = useFormatter();
   const isOwner = useIsOwner();
+  const { showToast } = useToast();
   const { unconfirmed, upcoming, past } = groupAppointments(records, useNow());
 
+  function markDone({ id, dogId, reason }) {
+    const saveStatus = (status) =>
+      dispatch(saveRecord({ dogId, collection: "appointments", fields: { id, status } }));
+    saveStatus("done");
+    showToast({ message: `${reason} marked done`, onUndo: () => saveStatus("upcoming") });
+  }
+
   function renderRow(appointment) {
-    const { id, dogId, reason, at, clinic, status } = appointment;
-    const markDone = () =>
-      dispatch(saveRecord({ dogId, collection: "appointments", fields: { id, status: "done" } }));
+    const { id, reason, at, clinic, status } = appointment;
     return (
       <RecordRow
         key={id}
@@ -26,7 +32,8 @@ export function AppointmentList({ records }) {
         record={appointment}
         routeName={ROUTES.appointment}
         title={reason}
-        subtitle={joinDetails([formatter.formatDateTime(at), clinic])}
+        subtitle={formatter.formatDateTime(at)}
+        detail={clinic}
         badge={
           status !== "upcoming" && {
             label: APPOINTMENT_STATUS_LABELS[status],
@@ -37,11 +44,11 @@ export function AppointmentList({ records }) {
           isOwner &&
           unconfirmed.includes(appointment) && (
             <Button
-              label="Done"
+              label="Mark done"
               aria-label={`Mark ${reason} done`}
               variant="tonal"
               isSmall
-              onPress={markDone}
+              onPress={() => markDone(appointment)}
             />
           )
         }

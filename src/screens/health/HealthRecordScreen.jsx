@@ -1,18 +1,21 @@
 import { useDispatch } from "react-redux";
 import { FormScreen } from "@/components/forms/FormScreen";
+import { Card } from "@/components/ui/Card";
 import { DetailsScreen, MissingRecordScreen } from "@/components/ui/DetailsScreen";
+import { HeroRow } from "@/components/ui/HeroRow";
 import { RECORD_KINDS } from "@/features/records/recordKinds";
 import { useCalendar } from "@/hooks/useClock";
 import { useDeleteRecord } from "@/hooks/useDeleteRecord";
 import { useDog, useIsOwner } from "@/hooks/useDog";
 import { useInitialSelection } from "@/hooks/useInitialSelection";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
+import { useToast } from "@/hooks/useToast";
 import { selectRecord } from "@/store/selectors/recordSelectors";
 import { saveRecord } from "@/store/thunks/recordThunks";
 
 /**
  * One vaccination, medical record or appointment: a form for the owner, and read-only details for a caregiver.
- * getFormValues and renderFields receive a null record when it is new.
+ * getFormValues and renderFields receive a null record when it is new. The first detail field is the heading.
  */
 export function HealthRecordScreen({
   collection,
@@ -27,6 +30,7 @@ export function HealthRecordScreen({
   const dog = useDog();
   const isOwner = useIsOwner();
   const { today } = useCalendar();
+  const { showToast } = useToast();
   const deleteRecord = useDeleteRecord(collection);
   const record = useInitialSelection((state) => selectRecord(state, dog.id, collection, recordId));
   const form = useSchemaForm({
@@ -34,16 +38,25 @@ export function HealthRecordScreen({
     defaultValues: getFormValues(record),
     context: { todayDate: today.date },
   });
-  const { label } = RECORD_KINDS[collection];
+  const { label, icon, color } = RECORD_KINDS[collection];
 
   if (recordId && !record) return <MissingRecordScreen title={label} />;
-  if (!isOwner) return <DetailsScreen title={label} fields={getDetailFields(record)} />;
+  if (!isOwner) {
+    const [titleField, ...fields] = getDetailFields(record);
+    const summary = (
+      <Card>
+        <HeroRow icon={icon} color={color} title={titleField.value} subtitle={dog.name} />
+      </Card>
+    );
+    return <DetailsScreen title={label} summary={summary} fields={fields} />;
+  }
 
   function saveValues(values) {
     const savedRecord = dispatch(
       saveRecord({ dogId: dog.id, collection, fields: { ...values, id: recordId } }),
     );
     onRecordSaved?.(savedRecord);
+    showToast({ message: `${label} saved` });
   }
 
   return (

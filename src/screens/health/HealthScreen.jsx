@@ -65,7 +65,7 @@ export function HealthScreen({ navigation }) {
   return (
     <Screen
       header={
-        <PageHeader title="Health">
+        <PageHeader title="Health" isAboutDog>
           <IconButton
             icon="export-variant"
             label="Summary for the vet"

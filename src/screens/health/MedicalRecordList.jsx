@@ -3,7 +3,6 @@ import { RecordRow } from "@/components/health/RecordRow";
 import { PagedRowGroup } from "@/components/ui/PagedRowGroup";
 import { useFormatter } from "@/hooks/useClock";
 import { ROUTES } from "@/navigation/routeNames";
-import { joinDetails } from "@/utils/text";
 
 export function MedicalRecordList({ records }) {
   const formatter = useFormatter();
@@ -14,7 +13,9 @@ export function MedicalRecordList({ records }) {
       record={record}
       routeName={ROUTES.medicalRecord}
       title={record.title}
-      subtitle={joinDetails([formatter.formatDate(record.date), record.notes])}
+      subtitle={formatter.formatDate(record.date)}
+      detail={record.notes}
+      detailColor="text"
     />
   );
   return (

@@ -43,7 +43,8 @@ export function TodayDosesCard({ dogId }) {
           <DoseRow
             key={row.id}
             row={row}
-            title={`${row.medication.name} · ${formatter.formatRecentTime(row.dueAt)}`}
+            title={row.medication.name}
+            timeText={formatter.formatRecentTime(row.dueAt)}
           />
         ))}
       </DividedRows>

@@ -6,10 +6,19 @@ import { ValuePicker } from "@/components/forms/ValuePicker";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { HeaderRow, PageHeader } from "@/components/ui/ScreenHeader";
+import { ENTRY_TYPES } from "@/features/entries/entryTypes";
 import { useCalendar } from "@/hooks/useClock";
 import { ROUTES } from "@/navigation/routeNames";
 
-export function LogHeader({ date, onSelectDate, isSearching, onSearchingChange, query, onQueryChange }) {
+export function LogHeader({
+  date,
+  type,
+  onSelectDate,
+  isSearching,
+  onSearchingChange,
+  query,
+  onQueryChange,
+}) {
   const navigation = useNavigation();
   const { today } = useCalendar();
   const [isPickingDate, setIsPickingDate] = useState(false);
@@ -34,13 +43,13 @@ export function LogHeader({ date, onSelectDate, isSearching, onSearchingChange, 
     );
   }
   return (
-    <PageHeader title="Log">
+    <PageHeader title="Log" isAboutDog>
       <IconButton icon="magnify" label="Search" onPress={() => onSearchingChange(true)} />
       <IconButton icon="calendar-blank-outline" label="Go to a date" onPress={() => setIsPickingDate(true)} />
       <IconButton
         icon="plus"
         label="Add entry"
-        onPress={() => navigation.navigate(ROUTES.entry, { type: "pee" })}
+        onPress={() => navigation.navigate(ROUTES.entry, { type: type in ENTRY_TYPES ? type : "pee", date })}
       />
       {isPickingDate && (
         <ValuePicker

@@ -42,6 +42,7 @@ export function LogScreen({ navigation, route }) {
       header={
         <LogHeader
           date={date}
+          type={type}
           onSelectDate={selectDate}
           isSearching={isSearching}
           onSearchingChange={setIsSearching}

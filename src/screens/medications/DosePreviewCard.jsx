@@ -1,14 +1,12 @@
 import { useWatch } from "react-hook-form";
-import { DOSE_STATUS_ICONS } from "@/components/medications/doseStatusIcons";
+import { DoseListRow } from "@/components/medications/DoseListRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { describeDoseStatus } from "@/features/medications/describeMedication";
 import { getUpcomingDoses } from "@/features/medications/getDoseTimeline";
 import { medicationFormSchema } from "@/features/medications/medicationFormSchema";
 import { getMedicationFields } from "@/features/medications/medicationFormValues";
 import { appendScheduleVersion } from "@/features/medications/scheduleVersions";
 import { useCalendar } from "@/hooks/useClock";
-import { capitalizeFirstLetter } from "@/utils/text";
 
 const UPCOMING_ROW_COUNT = 3;
 const scheduleSchema = medicationFormSchema.omit(["name", "dose"]);
@@ -37,14 +35,7 @@ export function DosePreviewCard({ control, context }) {
   return (
     <RowGroup label="Doses after saving">
       {rows.map((row) => (
-        <ListRow
-          key={row.id}
-          {...DOSE_STATUS_ICONS[row.status]}
-          title={calendar.formatter.formatDateTime(row.dueAt)}
-          subtitle={
-            row.marks.length > 0 ? capitalizeFirstLetter(row.status) : describeDoseStatus(row, calendar)
-          }
-        />
+        <DoseListRow key={row.id} row={row} title={calendar.formatter.formatDateTime(row.dueAt)} />
       ))}
       {rows.length === 0 && (
         <ListRow

@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { DetailHeader } from "@/components/ui/ScreenHeader";
 import { getDoseRows } from "@/features/medications/getDoseRows";
 import { getDoseTimeline } from "@/features/medications/getDoseTimeline";
+import { getLocalDate } from "@/features/time/calendar";
 import { useCalendar } from "@/hooks/useClock";
 import { useDog } from "@/hooks/useDog";
 import { useMedications } from "@/hooks/useMedications";
@@ -18,17 +19,25 @@ import { MedicationSummaryCard } from "./MedicationSummaryCard";
 const HISTORY_PAGE_SIZE = 14;
 
 function DoseTimeline({ medication, markMonths, now }) {
-  const { today, formatter } = useCalendar();
+  const { today, timeZone, formatter } = useCalendar();
   const [historyCount, setHistoryCount] = useState(HISTORY_PAGE_SIZE);
   const { todayRows, upcomingRows, pastRows, hasEarlierRows } = useMemo(
     () => getDoseTimeline({ medication, markMonths, today, historyCount, now }),
     [historyCount, markMonths, medication, now, today],
   );
-  const renderRow = (row) => <DoseRow key={row.id} row={row} title={formatter.formatDateTime(row.dueAt)} />;
+  const renderTodayRow = (row) => <DoseRow key={row.id} row={row} title={formatter.formatTime(row.dueAt)} />;
+  const renderRow = (row) => (
+    <DoseRow
+      key={row.id}
+      row={row}
+      title={formatter.formatRelativeDate(getLocalDate(row.dueAt, timeZone))}
+      timeText={formatter.formatTime(row.dueAt)}
+    />
+  );
 
   return (
     <>
-      <PagedRowGroup label="Today" items={todayRows} renderRow={renderRow} />
+      <PagedRowGroup label="Today" items={todayRows} renderRow={renderTodayRow} />
       <PagedRowGroup label="Coming up" items={upcomingRows} initialCount={2} renderRow={renderRow} />
       {(pastRows.length > 0 || hasEarlierRows) && (
         <RowGroup label="History">
@@ -55,7 +64,7 @@ export function MedicationScreen({ navigation, route }) {
 
   const [openRow] = dueAt ? getDoseRows({ medication, markMonths, fromAt: dueAt, toAt: dueAt + 1, now }) : [];
   return (
-    <Screen header={<DetailHeader title="Medication" />}>
+    <Screen header={<DetailHeader title="Medication" isAboutDog />}>
       <SyncNotice />
       <MedicationSummaryCard medication={medication} now={now} />
       <DoseTimeline medication={medication} markMonths={markMonths} now={now} />

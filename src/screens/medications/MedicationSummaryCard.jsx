@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Columns } from "@/components/ui/Columns";
 import { HeroRow } from "@/components/ui/HeroRow";
+import { Notice } from "@/components/ui/Notice";
 import {
   describeCourse,
   describeSchedule,
@@ -50,6 +51,13 @@ export function MedicationSummaryCard({ medication, now }) {
           {joinDetails([describeCourse(medication, formatter), describeTimeZone(medication, timeZone)])}
         </AppText>
       </View>
+      {state === "paused" && (
+        <Notice
+          tone="neutral"
+          icon="bell-off-outline"
+          message="While it’s paused, no doses are due and no reminders arrive."
+        />
+      )}
       {isOwner && (
         <Columns>
           <Button

@@ -38,14 +38,16 @@ export function MedicationsScreen({ navigation }) {
         record={medication}
         routeName={ROUTES.medication}
         title={medication.name}
-        subtitle={`${medication.dose} · ${describeSchedule(medication, formatter)}\n${timingText}`}
+        subtitle={`${medication.dose} · ${describeSchedule(medication, formatter)}`}
+        detail={timingText}
+        detailColor={nextDose && "text"}
       />
     );
   }
 
   return (
     <Screen
-      header={<DetailHeader title="Medications" />}
+      header={<DetailHeader title="Medications" isAboutDog />}
       footer={
         isOwner && (
           <Button

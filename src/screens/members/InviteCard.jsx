@@ -46,7 +46,7 @@ function InviteDetails({ dog, invite: { code, expiresAt } }) {
           {formatInviteCode(code)}
         </AppText>
         <AppText variant="secondary" align="center">
-          For one person · expires {formatter.formatTimePhrase(expiresAt)}
+          Works once, until {formatter.formatDateTime(expiresAt)}
         </AppText>
       </View>
       <Columns>

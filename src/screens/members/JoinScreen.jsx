@@ -1,49 +1,27 @@
 import { useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import { TextField } from "@/components/forms/TextField";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { Columns } from "@/components/ui/Columns";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { HeroRow } from "@/components/ui/HeroRow";
 import { Notice } from "@/components/ui/Notice";
 import { PermissionNotice } from "@/components/ui/PermissionNotice";
 import { Screen } from "@/components/ui/Screen";
 import { DetailHeader } from "@/components/ui/ScreenHeader";
-import { Sheet } from "@/components/ui/Sheet";
 import {
   formatInviteCode,
   INVALID_CODE_MESSAGE,
   joinSchema,
   normalizeInviteCode,
-  parseInviteLink,
 } from "@/features/members/inviteCodes";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useOpenDog } from "@/hooks/useOpenDog";
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { useServices } from "@/hooks/useServices";
 import { joinWithCode } from "@/store/thunks/memberThunks";
-import { RADIUS } from "@/theme/metrics";
-
-function ScannerSheet({ onCode, onClose }) {
-  const { QrScanner } = useServices();
-  const [isOtherCode, setIsOtherCode] = useState(false);
-
-  function handleScan(text) {
-    const code = parseInviteLink(text);
-    if (code) onCode(code);
-    else setIsOtherCode(true);
-  }
-
-  return (
-    <Sheet title="Scan the invite" onClose={onClose}>
-      <View style={styles.scanner}>
-        <QrScanner onScan={handleScan} style={StyleSheet.absoluteFill} />
-      </View>
-      {isOtherCode && <Notice tone="warning" message="That QR code isn’t a Wagday invite." />}
-      <Button label="Cancel" variant="tonal" onPress={onClose} />
-    </Sheet>
-  );
-}
+import { ScannerSheet } from "./ScannerSheet";
 
 /** params: { code? }, from an invite link. */
 export function JoinScreen({ route }) {
@@ -87,11 +65,12 @@ export function JoinScreen({ route }) {
       {cameraState === "denied" && (
         <PermissionNotice message="Wagday needs the camera to scan an invite. You can type the code instead." />
       )}
-      <EmptyState
-        icon="ticket-confirmation"
-        title="Enter your invite"
-        message="The owner makes one under Settings, Members. It works once, for 48 hours."
-      >
+      <Card isHero>
+        <HeroRow
+          icon="ticket-confirmation"
+          title="Enter your invite"
+          subtitle="The owner makes one under Settings, Members. It works once, for 48 hours."
+        />
         <TextField
           control={form.control}
           name="code"
@@ -108,7 +87,7 @@ export function JoinScreen({ route }) {
           <Button label="Paste" icon="content-paste" variant="tonal" isSmall onPress={pasteCode} />
           <Button label="Scan QR" icon="qrcode-scan" variant="tonal" isSmall onPress={openScanner} />
         </Columns>
-      </EmptyState>
+      </Card>
       {cameraState === "open" && (
         <ScannerSheet onCode={submitScannedCode} onClose={() => setCameraState("closed")} />
       )}
@@ -118,5 +97,4 @@ export function JoinScreen({ route }) {
 
 const styles = StyleSheet.create({
   code: { fontSize: 22, fontWeight: "700", letterSpacing: 2, textAlign: "center" },
-  scanner: { aspectRatio: 1, borderRadius: RADIUS.card, overflow: "hidden" },
 });

@@ -32,7 +32,7 @@ export function MembersScreen() {
   }
 
   return (
-    <Screen header={<DetailHeader title="Members" />}>
+    <Screen header={<DetailHeader title="Members" isAboutDog />}>
       {/* A join uses the shown code up and a removal revokes it, so either one resets the card. */}
       <InviteCard key={dog.memberIds.join()} dog={dog} />
       <RowGroup label="Who has access">

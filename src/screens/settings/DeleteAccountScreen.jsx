@@ -53,7 +53,7 @@ export function DeleteAccountScreen() {
         icon="account-remove-outline"
         color="danger"
         title="This is permanent"
-        message={`The account ${user.email} is deleted. To keep a copy, use Export my data in Settings first.`}
+        message={`The account ${user.email} will be deleted. To keep a copy, use Export my data in Settings first.`}
       />
       {!hasDogList && <SkeletonCards count={1} />}
       {dogs.length > 0 && (

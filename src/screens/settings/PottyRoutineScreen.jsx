@@ -9,7 +9,7 @@ import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { updateDog } from "@/store/thunks/dogThunks";
 import { createOptions } from "@/utils/createOptions";
 
-const INTERVAL_PRESETS = [30, 45, 60, 90, 120, 180, 240].map((minutes) => ({
+const INTERVAL_PRESETS = [30, 45, 60, 90, 120, 150, 180, 240, 360].map((minutes) => ({
   value: String(minutes),
   label: `${minutes} min`,
 }));

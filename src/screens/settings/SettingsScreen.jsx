@@ -2,6 +2,7 @@ import { ReminderPermissionNotice } from "@/components/reminders/ReminderPermiss
 import { AppText } from "@/components/ui/AppText";
 import { Screen } from "@/components/ui/Screen";
 import { DetailHeader } from "@/components/ui/ScreenHeader";
+import { DISCLAIMER_TEXT } from "@/features/health/disclaimer";
 import { useDog } from "@/hooks/useDog";
 import { useServices } from "@/hooks/useServices";
 import { AccountSettings } from "./AccountSettings";
@@ -20,7 +21,7 @@ export function SettingsScreen() {
       <AccountSettings />
       <DangerSettings dog={dog} />
       <AppText variant="secondary" align="center" style={{ paddingVertical: 8 }}>
-        Wagday {appVersion} keeps records. It gives no medical advice.
+        {`${DISCLAIMER_TEXT}\nVersion ${appVersion}`}
       </AppText>
     </Screen>
   );

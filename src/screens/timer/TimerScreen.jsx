@@ -41,7 +41,7 @@ export function TimerScreen({ route }) {
 
   return (
     <Screen
-      header={<DetailHeader title={ENTRY_TYPES[type].label} backIcon="chevron-down" />}
+      header={<DetailHeader title={ENTRY_TYPES[type].label} backIcon="chevron-down" isAboutDog />}
       footer={<TimerFooter dogId={dog.id} type={type} timer={timer} />}
     >
       <StopwatchRing

@@ -63,11 +63,12 @@ export function TimerStartCard({ timer }) {
           <ChipRow>
             {timer.type !== "foodWait" &&
               TIME_SHIFTS.map(({ label, shiftMs }) => (
-                <Chip key={label} label={label} onPress={() => shiftStart(shiftMs)} />
+                <Chip key={label} label={label} onPress={() => shiftStart(shiftMs)} style={styles.chip} />
               ))}
             <Chip
               label={timer.note ? "Edit note" : "Add note"}
               onPress={() => openForm({ shouldFocusNote: true })}
+              style={styles.chip}
             />
           </ChipRow>
         </FieldFrame>
@@ -79,5 +80,6 @@ export function TimerStartCard({ timer }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
+  chip: { flexGrow: 1 },
   text: { flex: 1 },
 });

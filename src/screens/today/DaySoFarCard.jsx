@@ -20,7 +20,7 @@ const NEWEST_ENTRY_COUNT = 5;
 
 function LastPottyRow({ type, entry }) {
   const now = useNow();
-  const subtitle = entry ? `${formatTimeSince(entry.startAt, now)} ago` : "None this week";
+  const subtitle = entry ? `${formatTimeSince(entry.startAt, now)} ago` : "Not logged";
   return <ListRow leading={<EntryTypeDisc type={type} />} title={`Last ${type}`} subtitle={subtitle} />;
 }
 

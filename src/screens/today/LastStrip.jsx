@@ -16,6 +16,7 @@ export function LastStrip({ dogId }) {
   const meal = useSelector((state) => selectLatestEntry(state, dogId, "meal"));
   const walk = useSelector((state) => selectCurrentTimer(state, dogId, "walk"));
   const crate = useSelector((state) => selectCurrentTimer(state, dogId, "crate"));
+  const openLog = (type) => navigation.navigate(ROUTES.log, { type });
   const openTimer = (type) => navigation.navigate(ROUTES.timer, { type });
   const formatSinceEnd = (timer, runningText) =>
     timer?.endAt === null ? runningText : formatTimeSince(timer?.endAt, now);
@@ -24,8 +25,8 @@ export function LastStrip({ dogId }) {
     <Card>
       <StatStrip
         stats={[
-          { label: "Last potty", value: formatTimeSince(lastPottyAt, now) },
-          { label: "Last meal", value: formatTimeSince(meal?.startAt, now) },
+          { label: "Last potty", value: formatTimeSince(lastPottyAt, now), onPress: () => openLog(null) },
+          { label: "Last meal", value: formatTimeSince(meal?.startAt, now), onPress: () => openLog("meal") },
           { label: "Last walk", value: formatSinceEnd(walk, "Walking"), onPress: () => openTimer("walk") },
           {
             label: "Crate exit",

@@ -1,37 +1,38 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useSelector } from "react-redux";
+import { DoseListRow } from "@/components/medications/DoseListRow";
 import { DoseSheet } from "@/components/medications/DoseSheet";
-import { DOSE_STATUS_ICONS } from "@/components/medications/doseStatusIcons";
 import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { findNextAppointment } from "@/features/health/appointments";
-import { findCurrentDoses, isMarkableSoon } from "@/features/medications/findCurrentDoses";
+import { isGivenTwice } from "@/features/medications/describeMedication";
+import { findCurrentDoses, isMarkableSoon, listDayDoses } from "@/features/medications/findCurrentDoses";
 import { useRepeatGuard } from "@/hooks/logging/useRepeatGuard";
-import { useFormatter } from "@/hooks/useClock";
+import { useCalendar, useFormatter } from "@/hooks/useClock";
 import { useMarkDose } from "@/hooks/useMarkDose";
 import { useMedications } from "@/hooks/useMedications";
 import { ROUTES } from "@/navigation/routeNames";
 import { selectRecords } from "@/store/selectors/recordSelectors";
-import { joinDetails } from "@/utils/text";
 import { NextPotty } from "./NextPotty";
 
 function NextDoseRow({ row, now, onMarkGiven }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { medication, dueAt, dose, status } = row;
+  const { medication, dueAt, status } = row;
   const isMissed = status === "missed";
 
   return (
     <>
-      <ListRow
-        {...DOSE_STATUS_ICONS[status]}
+      <DoseListRow
+        row={row}
         title={medication.name}
-        subtitle={joinDetails([isMissed && "Missed", formatter.formatRecentTime(dueAt), dose])}
+        timeText={formatter.formatRecentTime(dueAt)}
         onPress={() => navigation.navigate(ROUTES.medication, { recordId: medication.id })}
         controls={
+          status !== "given" &&
           isMarkableSoon(row, now) && (
             <Button
               label="Mark given"
@@ -50,11 +51,18 @@ function NextDoseRow({ row, now, onMarkGiven }) {
 
 export function NextCard({ dog }) {
   const navigation = useNavigation();
-  const formatter = useFormatter();
+  const { today, formatter } = useCalendar();
   const markDose = useMarkDose();
   const medicationQuery = useMedications(dog.id);
   const { now } = medicationQuery;
-  const doseRows = useMemo(() => findCurrentDoses(medicationQuery), [medicationQuery]);
+  // A dose that two people marked stays in view for the day, so that both of them find out.
+  const doseRows = useMemo(
+    () => [
+      ...listDayDoses({ ...medicationQuery, day: today }).filter(isGivenTwice),
+      ...findCurrentDoses(medicationQuery),
+    ],
+    [medicationQuery, today],
+  );
   const appointment = useSelector((state) =>
     findNextAppointment(selectRecords(state, dog.id, "appointments"), now),
   );

@@ -5,11 +5,12 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { getPottyCountdown } from "@/features/potty/getPottySuggestion";
+import { getLocalDate } from "@/features/time/calendar";
 import { formatDuration } from "@/features/time/formatDuration";
 import { MINUTE_MS } from "@/features/time/timeUnits";
 import { useQuickLog } from "@/hooks/logging/useQuickLog";
 import { useRepeatGuard } from "@/hooks/logging/useRepeatGuard";
-import { useFormatter, useNow } from "@/hooks/useClock";
+import { useCalendar, useNow } from "@/hooks/useClock";
 import { selectPottySuggestion } from "@/store/selectors/pottySelectors";
 import { HabitHint } from "./HabitHint";
 
@@ -41,7 +42,7 @@ function CountdownRing({ progress, isOverdue, minuteCount }) {
   );
 }
 
-function FirstPottyPrompt({ dog }) {
+function FirstPottyPrompt() {
   return (
     <View style={styles.row}>
       <ProgressRing {...RING_PROPS} progress={0}>
@@ -50,24 +51,28 @@ function FirstPottyPrompt({ dog }) {
       <View style={styles.text}>
         <AppText variant="label">Next potty</AppText>
         <AppText variant="cardTitle">Start with one tap</AppText>
-        <AppText variant="secondary">
-          Tap Pee or Poop when {dog.name} goes, and the next break shows here.
-        </AppText>
+        <AppText variant="secondary">Log a pee or poop below, and the next break shows here.</AppText>
       </View>
     </View>
   );
 }
 
+/** Names the day of a time that passed before today, which would otherwise read as later today. */
+function getSuggestionLabel({ suggestedAt, isRetry }, { today, timeZone, formatter }) {
+  if (suggestedAt >= today.startAt) return isRetry ? "Try again" : "Next potty";
+  return `Due ${formatter.formatRelativeDate(getLocalDate(suggestedAt, timeZone), "short")}`;
+}
+
 export function NextPotty({ dog }) {
   const now = useNow();
-  const formatter = useFormatter();
+  const calendar = useCalendar();
   const { logType } = useQuickLog(dog.id);
   const logAttempt = useRepeatGuard(() => logType("pottyAttempt"));
   const suggestion = useSelector((state) => selectPottySuggestion(state, dog.id));
-  if (!suggestion) return <FirstPottyPrompt dog={dog} />;
+  if (!suggestion) return <FirstPottyPrompt />;
 
   const countdown = getPottyCountdown(suggestion, now);
-  const [clockTime, dayPeriod] = formatter.formatTime(suggestion.suggestedAt).split(" ");
+  const [clockTime, dayPeriod] = calendar.formatter.formatTime(suggestion.suggestedAt).split(" ");
   return (
     <View testID="next-potty" style={styles.row}>
       <CountdownRing {...countdown} />
@@ -75,11 +80,11 @@ export function NextPotty({ dog }) {
         <View style={styles.timeRow}>
           <View accessible>
             <AppText variant="label" isCompact>
-              {suggestion.isRetry ? "Try again" : "Next potty"}
+              {getSuggestionLabel(suggestion, calendar)}
             </AppText>
-            <AppText variant="figure" isTabular isCompact>
+            <AppText variant={dayPeriod ? "pageTitle" : "figure"} isTabular isCompact>
               {clockTime}
-              {dayPeriod && <AppText variant="smallButton" isCompact>{` ${dayPeriod}`}</AppText>}
+              {dayPeriod && <AppText variant="badge" isCompact>{` ${dayPeriod}`}</AppText>}
             </AppText>
           </View>
           <Button label="Didn’t go" variant="tonal" isSmall onPress={logAttempt} />

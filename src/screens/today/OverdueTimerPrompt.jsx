@@ -1,15 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { FieldFrame } from "@/components/forms/FieldFrame";
-import { PickerInput } from "@/components/forms/PickerField";
+import { ValuePicker } from "@/components/forms/ValuePicker";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
 import { getEndError } from "@/features/entries/entryTimeRules";
 import { ENTRY_TYPES } from "@/features/entries/entryTypes";
 import { getLocalDate } from "@/features/time/calendar";
 import { formatTimeSince } from "@/features/time/formatDuration";
+import { HOUR_MS } from "@/features/time/timeUnits";
 import { findOverdueTimer } from "@/features/timers/findOverdueTimer";
 import { useStopToast } from "@/hooks/logging/useStopToast";
 import { useCalendar, useNow } from "@/hooks/useClock";
@@ -29,12 +30,11 @@ function CorrectionSheet({ timer, onKeepRunning }) {
   const deleteEntry = useDeleteRecord("entries");
   const canDiscard = useSelector((state) => selectCanEditEntry(state, timer));
   const [errorMessage, setErrorMessage] = useState(null);
-  const [endAt, setEndAt] = useState(null);
+  const [isPicking, setIsPicking] = useState(false);
   const { label } = ENTRY_TYPES[timer.type];
 
   function stopAtPickedTime(pickedAt) {
     const endError = getEndError({ startAt: timer.startAt, endAt: pickedAt, now: getNow() });
-    setEndAt(pickedAt);
     setErrorMessage(endError);
     if (!endError)
       showStopToast(dispatch(stopTimer({ dogId: timer.dogId, type: timer.type, stoppedAt: pickedAt })));
@@ -43,21 +43,11 @@ function CorrectionSheet({ timer, onKeepRunning }) {
   return (
     <Sheet title={`${label} timer still running`} onClose={onKeepRunning}>
       <AppText color="textSecondary">
-        It started {formatTimeSince(timer.startAt, now)} ago ({formatter.formatDateTime(timer.startAt)}). If
+        It started {formatter.formatTimePhrase(timer.startAt)}, {formatTimeSince(timer.startAt, now)} ago. If
         it was left on by mistake, set when it really ended.
       </AppText>
-      <FieldFrame errorMessage={errorMessage}>
-        <PickerInput
-          label="Ended"
-          mode="datetime"
-          placeholder="Set the end time"
-          value={endAt}
-          minDate={getLocalDate(timer.startAt, timeZone)}
-          maxDate={today.date}
-          isInvalid={Boolean(errorMessage)}
-          onChange={stopAtPickedTime}
-        />
-      </FieldFrame>
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <Button label="Set the end time" icon="clock-edit-outline" onPress={() => setIsPicking(true)} />
       <Button label="Keep it running" variant="tonal" onPress={onKeepRunning} />
       {canDiscard && (
         <Button
@@ -65,6 +55,17 @@ function CorrectionSheet({ timer, onKeepRunning }) {
           variant="tonal"
           color="danger"
           onPress={() => deleteEntry(timer, `${label} timer discarded`)}
+        />
+      )}
+      {isPicking && (
+        <ValuePicker
+          title="When did it end?"
+          mode="datetime"
+          value={timer.startAt + HOUR_MS}
+          minDate={getLocalDate(timer.startAt, timeZone)}
+          maxDate={today.date}
+          onPick={stopAtPickedTime}
+          onClose={() => setIsPicking(false)}
         />
       )}
     </Sheet>

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import { useQuickLog } from "@/hooks/logging/useQuickLog";
+import { useIsShortScreen } from "@/hooks/useWindowLayout";
 import { ROUTES } from "@/navigation/routeNames";
 import { selectRunningTimers } from "@/store/selectors/entrySelectors";
-import { RADIUS, SHORT_SCREEN_HEIGHT } from "@/theme/metrics";
+import { RADIUS } from "@/theme/metrics";
 import { createStyleHook } from "@/theme/useTheme";
 import { QuickLogButton } from "./QuickLogButton";
 
@@ -17,7 +18,7 @@ const GRID_ROWS = [
 export function QuickLogGrid({ dogId }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const { logType, stopType } = useQuickLog(dogId);
   const runningTimers = useSelector((state) => selectRunningTimers(state, dogId), shallowEqual);
 
@@ -30,7 +31,13 @@ export function QuickLogGrid({ dogId }) {
         isRunning={Boolean(runningTimer)}
         isCompact={isShortScreen}
         onPress={() => (runningTimer ? stopType(type) : logType(type))}
-        onLongPress={() => navigation.navigate(ROUTES.entry, { type, entryId: runningTimer?.id })}
+        onLongPress={() =>
+          navigation.navigate(ROUTES.entry, {
+            type,
+            entryId: runningTimer?.id,
+            shouldFocusNote: type === "note",
+          })
+        }
       />
     );
   }

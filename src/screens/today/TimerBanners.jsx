@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { ElapsedText } from "@/components/entries/ElapsedText";
@@ -15,9 +15,11 @@ import { useQuickLog } from "@/hooks/logging/useQuickLog";
 import { useVisibleTimers } from "@/hooks/logging/useVisibleTimers";
 import { useFormatter } from "@/hooks/useClock";
 import { useMemberName } from "@/hooks/useDog";
+import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { ROUTES } from "@/navigation/routeNames";
 
 const MAX_BANNER_COUNT = 2;
+const MAX_TITLE_NAME_LENGTH = 16;
 
 function TimerBanner({ timer, onOpen }) {
   const formatter = useFormatter();
@@ -25,6 +27,9 @@ function TimerBanner({ timer, onOpen }) {
   const { stopType } = useQuickLog(timer.dogId);
   const { label, color } = ENTRY_TYPES[timer.type];
   const isRunning = timer.endAt === null;
+  const runningLabel = getRunningLabel(timer);
+  const isNameInTitle = runningLabel.length <= MAX_TITLE_NAME_LENGTH;
+  useKeepScreenAwake(useIsFocused() && isRunning && timer.type === "foodWait");
 
   return (
     <Animated.View testID="timer-banner" entering={FadeInUp.duration(200)}>
@@ -33,14 +38,16 @@ function TimerBanner({ timer, onOpen }) {
           leading={<EntryTypeDisc type={timer.type} isFilled={isRunning} />}
           title={
             <>
-              {isRunning ? getRunningLabel(timer) : label} · <ElapsedText timer={timer} variant="row" />
+              {isRunning && isNameInTitle ? runningLabel : label} ·{" "}
+              <ElapsedText timer={timer} variant="row" />
             </>
           }
           subtitle={
             isRunning
-              ? `Since ${formatter.formatRecentTime(timer.startAt)} · ${authorName}`
+              ? `Since ${formatter.formatTime(timer.startAt)} · ${authorName}`
               : `Stopped at ${formatter.formatTime(timer.endAt)}`
           }
+          detail={!isNameInTitle && runningLabel}
           onPress={onOpen}
           controls={
             <Button

@@ -3,6 +3,7 @@ import { ReminderPermissionNotice } from "@/components/reminders/ReminderPermiss
 import { DownloadProgressCard } from "@/components/sync/DownloadProgressCard";
 import { LostDogNotice } from "@/components/sync/LostDogNotice";
 import { SyncNotice } from "@/components/sync/SyncNotice";
+import { PracticeBanner } from "@/components/training/PracticeBanner";
 import { Screen } from "@/components/ui/Screen";
 import { Waves } from "@/components/ui/Waves";
 import { useDog } from "@/hooks/useDog";
@@ -13,6 +14,7 @@ import { NextCard } from "./NextCard";
 import { OverdueTimerPrompt } from "./OverdueTimerPrompt";
 import { QuickLogGrid } from "./QuickLogGrid";
 import { TimerBanners } from "./TimerBanners";
+import { TimerTotalsCard } from "./TimerTotalsCard";
 import { TodayHeader } from "./TodayHeader";
 
 export function TodayScreen() {
@@ -22,6 +24,7 @@ export function TodayScreen() {
     <Screen background={<Waves />} header={<TodayHeader dog={dog} />} dock={<QuickLogGrid dogId={dog.id} />}>
       <LostDogNotice />
       <TimerBanners dogId={dog.id} />
+      <PracticeBanner dogId={dog.id} />
       {isDownloading ? (
         <DownloadProgressCard dog={dog} />
       ) : (
@@ -29,8 +32,9 @@ export function TodayScreen() {
           <NextCard dog={dog} />
           <LastStrip dogId={dog.id} />
           <SyncNotice />
-          <DaySoFarCard dog={dog} />
           <ReminderPermissionNotice />
+          <DaySoFarCard dog={dog} />
+          <TimerTotalsCard dogId={dog.id} />
           <OverdueTimerPrompt dogId={dog.id} />
         </>
       )}

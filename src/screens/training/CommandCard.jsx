@@ -23,7 +23,6 @@ export function CommandCard({ command: { key, name, sessions } }) {
   const [firstDay] = getDaysEndingOn(calendar.today.date, 7, calendar.timeZone);
   const { durationMs } = summarizeSessions(sessions.slice(findEntryIndex(sessions, firstDay.startAt)));
   const scores = getRecentScores(sessions, SPARKLINE_SCORE_COUNT);
-  const weekText = sessions.length > 0 ? `\n${formatEntryDuration("training", durationMs)} this week` : "";
 
   return (
     <RowGroup>
@@ -31,14 +30,15 @@ export function CommandCard({ command: { key, name, sessions } }) {
         icon="whistle"
         iconColor={sessions.length > 0 ? "training" : "note"}
         title={name}
-        subtitle={describeLastPractice(sessions, calendar) + weekText}
+        subtitle={describeLastPractice(sessions, calendar)}
+        detail={sessions.length > 0 && `${formatEntryDuration("training", durationMs)} this week`}
         onPress={() => navigation.navigate(ROUTES.command, { commandKey: key })}
         accessory={
           scores.length > 0 && (
             <View style={styles.trend}>
               <ScoreLine scores={scores} height={34} />
               <AppText variant="caption" align="right" isCompact>
-                Last {scores.at(-1)} of 5
+                Scored {scores.at(-1)}
               </AppText>
             </View>
           )
@@ -49,5 +49,5 @@ export function CommandCard({ command: { key, name, sessions } }) {
 }
 
 const styles = StyleSheet.create({
-  trend: { width: 72 },
+  trend: { width: 66 },
 });

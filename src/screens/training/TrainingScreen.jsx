@@ -1,11 +1,9 @@
 import { useSelector } from "react-redux";
-import { ElapsedText } from "@/components/entries/ElapsedText";
-import { EntryTypeDisc } from "@/components/entries/EntryTypeDisc";
+import { SyncNotice } from "@/components/sync/SyncNotice";
+import { PracticeBanner } from "@/components/training/PracticeBanner";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { ListRow } from "@/components/ui/ListRow";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { PageHeader } from "@/components/ui/ScreenHeader";
 import { SectionLabel } from "@/components/ui/SectionLabel";
@@ -29,24 +27,15 @@ export function TrainingScreen({ navigation }) {
   return (
     <Screen
       header={
-        <PageHeader title="Training">
+        <PageHeader title="Training" isAboutDog>
           {!practice && (
             <Button label="Practise" icon="play" color="training" isSmall onPress={openPractice} />
           )}
         </PageHeader>
       }
     >
-      {practice && (
-        <RowGroup>
-          <ListRow
-            leading={<EntryTypeDisc type="training" isFilled />}
-            title={`Practising ${practice.command}`}
-            subtitle={practice.endAt ? "Waiting for a score" : "The stopwatch is running"}
-            accessory={<ElapsedText timer={practice} variant="row" />}
-            onPress={openPractice}
-          />
-        </RowGroup>
-      )}
+      <PracticeBanner dogId={dog.id} />
+      <SyncNotice />
       {isLoading ? (
         <SkeletonCards />
       ) : (

@@ -10,7 +10,7 @@ export function SuccessRateCard({ dog, trends, dayCount }) {
   return (
     <Card>
       <View accessible testID="success-rate" style={styles.row}>
-        <ProgressRing size={92} strokeWidth={10} progress={(successRate ?? 0) / 100}>
+        <ProgressRing size={94} strokeWidth={9} progress={(successRate ?? 0) / 100}>
           <AppText variant="name" allowFontScaling={false}>
             {successRate === null ? "—" : `${successRate}%`}
           </AppText>

@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { ChipGroup } from "@/components/ui/Chip";
 import { Screen } from "@/components/ui/Screen";
 import { PageHeader } from "@/components/ui/ScreenHeader";
@@ -52,7 +53,7 @@ export function TrendsScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <PageHeader title="Trends">
+        <PageHeader title="Trends" isAboutDog>
           <SegmentedControl label="Range" options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
         </PageHeader>
       }
@@ -63,6 +64,7 @@ export function TrendsScreen({ navigation, route }) {
         value={section}
         onChange={(value) => navigation.setParams({ section: value })}
       />
+      <SyncNotice />
       {isLoading ? <SkeletonCards /> : <TrendsContent dog={dog} section={section} dayCount={dayCount} />}
     </Screen>
   );
