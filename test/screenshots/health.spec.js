@@ -1,4 +1,6 @@
-import { buildMedication } from "../fakes/medicationBuilders";
+import { DAY_MS } from "@/features/time/timeUnits";
+import { START_AT } from "../e2e/support/fixtures";
+import { buildAppointment, buildMedication, buildVaccination } from "../fakes/medicationBuilders";
 import { captureScreen, captureScrolled, test } from "./support";
 
 const RECORD_TABS = { Vaccinations: "vaccination", History: "medical record", Appointments: "appointment" };
@@ -17,7 +19,7 @@ test("Health with records", async ({ openDemo }) => {
   await captureScreen(phone, "medications");
   await phone.tapButton(/^Ear drops/);
   await captureScreen(phone, "medication");
-  await phone.tapButton(/^Today, 08:00/);
+  await phone.tapButton(/^08:00/);
   await captureScreen(phone, "dose-given");
   await phone.tapButton("Done");
   await phone.tapButton("Edit");
@@ -54,11 +56,47 @@ test("a missed dose", async ({ openToday }) => {
   await captureScreen(phone, "dose-missed");
 });
 
-test("a caregiver's view of a record", async ({ openDemo }) => {
+test("a dose given twice, an early dose and a pause", async ({ openToday, launchPhone }) => {
+  const { phone, caregiver } = await openToday({
+    records: { medications: [buildMedication({ times: ["11:00"] })] },
+  });
+  const caregiverPhone = await launchPhone(caregiver);
+  await caregiverPhone.openDog("Biscuit");
+  await caregiverPhone.setOnline(false);
+  for (const memberPhone of [caregiverPhone, phone]) await memberPhone.tapButton("Mark given Ear drops");
+  await caregiverPhone.setOnline(true);
+  await phone.expectText("Twice?");
+  await phone.advanceClock(6000);
+  await captureScreen(phone, "today-dose-twice");
+  for (const name of [/^Ear drops.*Twice/, /^11:00/]) await phone.tapButton(name);
+  await captureScreen(phone, "dose-twice");
+  for (const name of ["Done", "Given Ear drops, Tomorrow, 11:00"]) await phone.tapButton(name);
+  await captureScreen(phone, "dose-early");
+  for (const name of ["Skip", "Undo", "Pause"]) await phone.tapButton(name);
+  await captureScreen(phone, "medication-paused");
+});
+
+test("overdue records", async ({ openToday }) => {
+  const records = {
+    vaccinations: [buildVaccination("Leptospirosis", "2026-12-01", "2026-12-29")],
+    appointments: [buildAppointment(START_AT - DAY_MS), buildAppointment(START_AT, { status: "cancelled" })],
+  };
+  const { phone } = await openToday({ records });
+  await phone.openTab("Health");
+  await captureScreen(phone, "health-vaccinations-overdue");
+  await phone.selectOption("Appointments");
+  await captureScreen(phone, "health-appointments-past");
+});
+
+test("a caregiver's view", async ({ openDemo }) => {
   const phone = await openDemo("caregiver");
   await phone.tapButton(/^Booster visit/);
   await captureScreen(phone, "health-read-only");
   await phone.tapButton("Close");
   await phone.tapButton("Care notes");
   await captureScreen(phone, "care-notes");
+  for (const name of ["Back", "Settings"]) await phone.tapButton(name);
+  await captureScreen(phone, "settings-caregiver");
+  await phone.tapButton("Leave Biscuit");
+  await captureScreen(phone, "settings-leave");
 });

@@ -1,3 +1,4 @@
+import { ENTRY_TYPES, TIMER_TYPES } from "@/features/entries/entryTypes";
 import { HOUR_MS, MINUTE_MS } from "@/features/time/timeUnits";
 import { START_AT } from "../e2e/support/fixtures";
 import { buildEntry } from "../fakes/recordBuilders";
@@ -43,8 +44,6 @@ test("timers", async ({ openDemo }) => {
   await captureScreen(phone, "timer-crate");
   await captureScrolled(phone, "timer-crate-history", "Crate time");
   await phone.tapButton("Stop");
-  await phone.advanceClock(6000);
-  await captureScrolled(phone, "timer-idle", "0:00");
   for (const label of ["Walk", "Play", "Area", "Sleep", "Food wait"]) {
     await phone.tapButton("Close");
     await phone.advanceClock(6000);
@@ -53,6 +52,32 @@ test("timers", async ({ openDemo }) => {
     await phone.getTestId("timer-banner").getByRole("button").first().click();
     await captureScreen(phone, `timer-${label.toLowerCase().replace(" ", "-")}`);
     await phone.tapButton("Stop");
+  }
+});
+
+test("each timer idle", async ({ openDemo }) => {
+  const phone = await openDemo();
+  await phone.tapButton("Stop Crate timer");
+  await phone.advanceClock(6000);
+  await captureScrolled(phone, "today-timers", "Timers");
+  for (const type of TIMER_TYPES) {
+    await phone.tapButton(new RegExp(`^${ENTRY_TYPES[type].label} .*today$`));
+    await captureScreen(phone, `timer-idle-${type}`);
+    await phone.tapButton("Close");
+  }
+});
+
+test("each timer overdue", async ({ openToday }) => {
+  const entries = TIMER_TYPES.map((type, index) => buildEntry(type, START_AT - 14 * HOUR_MS + index));
+  const { phone } = await openToday({ records: { entries } });
+  for (const type of TIMER_TYPES) {
+    await phone.expectText(`${ENTRY_TYPES[type].label} timer still running`);
+    await phone.tapButton("Keep it running");
+  }
+  for (const type of TIMER_TYPES) {
+    await phone.tapButton(`${ENTRY_TYPES[type].label} timer`);
+    await captureScreen(phone, `timer-overdue-${type}`);
+    await phone.tapButton("Close");
   }
 });
 

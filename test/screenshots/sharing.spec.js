@@ -1,6 +1,8 @@
+import { adminFirestore } from "../../dev/seed/emulatorAdmin";
+import { expect } from "../e2e/support/fixtures";
 import { readMailedCode } from "../e2e/support/readMailedCode";
-import { createEmail } from "../fakes/emulatorFixtures";
-import { captureScreen, test } from "./support";
+import { createEmail, readServerRecords } from "../fakes/emulatorFixtures";
+import { captureScreen, captureScrolled, test } from "./support";
 
 test("code sign-in and joining", async ({ launchPhone }) => {
   const email = createEmail();
@@ -37,6 +39,23 @@ test("Members", async ({ openToday }) => {
   await captureScreen(phone, "members-remove-error");
 });
 
+test("a refused change", async ({ openToday }) => {
+  const { phone, dog, owner } = await openToday({ role: "caregiver" });
+  await phone.tapQuickLog("Meal");
+  await expect.poll(() => readServerRecords(dog.id, "entries")).toHaveLength(1);
+  // The server's copy changes author under an older updatedAt, so the phone ignores it and the rules refuse its edit.
+  const [{ id }] = await readServerRecords(dog.id, "entries");
+  await adminFirestore.doc(`dogs/${dog.id}/entries/${id}`).update({ authorId: owner.id, updatedAt: 1 });
+  await phone.tapButton(/^Meal.*You/);
+  await phone.fillField("Note", "Half a scoop");
+  await phone.tapButton("Save");
+  await phone.getButton("Review").waitFor();
+  await phone.advanceClock(6000);
+  await captureScrolled(phone, "today-refused", "Next potty");
+  await phone.tapButton("Review");
+  await captureScreen(phone, "settings-sync-refused");
+});
+
 test("a first download and a storage failure", async ({ openToday }) => {
   const { phone } = await openToday();
   await phone.setOnline(false);
@@ -47,7 +66,10 @@ test("a first download and a storage failure", async ({ openToday }) => {
   });
   await phone.relaunchApp();
   await phone.expectText("Fetching Biscuit’s records");
-  await captureScreen(phone, "today-downloading");
+  for (const tab of ["Log", "Trends", "Health", "Training", "Today"]) {
+    await phone.openTab(tab);
+    await captureScreen(phone, `${tab.toLowerCase()}-downloading`);
+  }
   await phone.page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new Error("The storage is full");

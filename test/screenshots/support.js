@@ -38,12 +38,12 @@ export function captureScrolled(phone, name, text) {
 }
 
 export const test = baseTest.extend({
-  /** openDemo(role) seeds the demo household and opens Biscuit's Today for "owner" or "caregiver". */
+  /** openDemo(role, phoneOptions) seeds the demo household and opens Biscuit's Today for "owner" or "caregiver". */
   async openDemo({ launchPhone }, provide) {
-    await provide(async (role = "owner") => {
+    await provide(async (role = "owner", phoneOptions) => {
       const users = { owner: await createUser("Alex"), caregiver: await createUser("Sam") };
       await seedHousehold({ ...users, now: START_AT, timeZone: "Europe/London" });
-      const phone = await launchPhone(users[role]);
+      const phone = await launchPhone(users[role], phoneOptions);
       await phone.openDog("Biscuit");
       return phone;
     });

@@ -7,12 +7,12 @@ import { createPhone } from "./createPhone";
 export const START_AT = parseUtc("2027-01-08T11:06");
 
 export const test = baseTest.extend({
-  /** launchPhone(user?) starts the app on a new phone, and signs the user in. An uncaught error fails the test. */
+  /** launchPhone(user?, options?) starts the app on a new phone and signs the user in. An uncaught error fails the test. */
   async launchPhone({ browser }, provide) {
     const contexts = [];
     const pageErrors = [];
-    await provide(async (user, { path = "/" } = {}) => {
-      const context = await browser.newContext();
+    await provide(async (user, { path = "/", ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
       contexts.push(context);
       await context.clock.install({ time: START_AT });
       const phone = await createPhone(await context.newPage());
