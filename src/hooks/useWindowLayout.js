@@ -1,14 +1,13 @@
 import { useWindowDimensions } from "react-native";
-import { COMPACT_MAX_FONT_SCALE, MAX_FONT_SCALE, SHORT_SCREEN_HEIGHT } from "@/theme/metrics";
+import { LARGE_FONT_SCALE, MAX_FONT_SCALE, SHORT_SCREEN_HEIGHT } from "@/theme/metrics";
 
 /** The phone's text scale, limited to maxScale as AppText limits it. */
 export function useFontScale(maxScale = MAX_FONT_SCALE) {
   return Math.min(useWindowDimensions().fontScale, maxScale);
 }
 
-/** Whether text is too large for parts to sit side by side. */
 export function useIsLargeText() {
-  return useFontScale() > COMPACT_MAX_FONT_SCALE;
+  return useFontScale() >= LARGE_FONT_SCALE;
 }
 
 export function useIsShortScreen() {

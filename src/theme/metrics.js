@@ -5,6 +5,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** Below this window height, large controls use their compact size. */
 export const SHORT_SCREEN_HEIGHT = 720;
 
+/** From this text scale up, parts that share a row are stacked. */
+export const LARGE_FONT_SCALE = 1.2;
+
 export const MAX_FONT_SCALE = 2;
 
 /** Limits text scaling where a control has a fixed size. */

@@ -82,6 +82,7 @@ const useStyles = createStyleHook((colors) => ({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: "100%",
     paddingHorizontal: 11,
+    paddingVertical: 4,
     borderRadius: 999,
     borderWidth: 1,
     borderColor: colors.border,

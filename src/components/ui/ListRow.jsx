@@ -6,8 +6,7 @@ import { DetailsText } from "./DetailsText";
 import { Icon } from "./Icon";
 import { IconDisc } from "./IconDisc";
 
-const LEADING_WIDTH = 50;
-const MIN_TEXT_WIDTH = 88;
+const MIN_CONTENT_WIDTH = 138;
 
 /**
  * A row with an icon disc (or a `leading` element), a title, a subtitle and a third line, `detail`.
@@ -31,10 +30,7 @@ export function ListRow({
 }) {
   const fontScale = useFontScale();
   const isLargeText = useIsLargeText();
-  const contentStyle = [
-    styles.content,
-    { flexBasis: hasLongText ? "100%" : LEADING_WIDTH + MIN_TEXT_WIDTH * fontScale },
-  ];
+  const contentStyle = [styles.content, { flexBasis: hasLongText ? "100%" : MIN_CONTENT_WIDTH * fontScale }];
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} color={iconColor} />)}

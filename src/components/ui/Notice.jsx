@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "@/hooks/useWindowLayout";
 import { RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/useTheme";
 import { AppText } from "./AppText";
@@ -9,6 +10,7 @@ import { getToneColors } from "./tones";
 /** An inline message with an optional action. */
 export function Notice({ message, tone = "primary", icon, actionLabel, onAction }) {
   const { backgroundColor, color } = getToneColors(useTheme().colors, tone);
+  const isLargeText = useIsLargeText();
   const isError = tone === "danger";
   return (
     <View style={[styles.notice, { backgroundColor }]}>
@@ -26,7 +28,16 @@ export function Notice({ message, tone = "primary", icon, actionLabel, onAction 
       >
         {message}
       </AppText>
-      {actionLabel && <Button label={actionLabel} variant="text" color={color} isSmall onPress={onAction} />}
+      {actionLabel && (
+        <Button
+          label={actionLabel}
+          variant="text"
+          color={color}
+          isSmall
+          onPress={onAction}
+          style={isLargeText && styles.stackedAction}
+        />
+      )}
     </View>
   );
 }
@@ -36,8 +47,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: RADIUS.control,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: 6,
+    columnGap: 6,
   },
+  stackedAction: { width: "100%", justifyContent: "flex-end", marginTop: -10 },
   message: { flex: 1, paddingVertical: 10 },
 });

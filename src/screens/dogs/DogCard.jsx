@@ -16,6 +16,7 @@ import { formatDuration, formatTimeSince } from "@/features/time/formatDuration"
 import { useCalendar, useNow } from "@/hooks/useClock";
 import { useOpenDog } from "@/hooks/useOpenDog";
 import { useRecentEntries } from "@/hooks/useRecentEntries";
+import { useIsLargeText } from "@/hooks/useWindowLayout";
 import { selectIsOwner } from "@/store/selectors/dogSelectors";
 import { selectRunningTimers } from "@/store/selectors/entrySelectors";
 import { selectLastPottyAt, selectPottySuggestion } from "@/store/selectors/pottySelectors";
@@ -54,6 +55,8 @@ export function DogCard({ dog }) {
   const { today } = useCalendar();
   const isOwner = useSelector((state) => selectIsOwner(state, dog.id));
   const downloadProgress = useSelector((state) => selectDownloadProgress(state, dog.id));
+  const isLargeText = useIsLargeText();
+  const roleBadge = !isOwner && <Badge label="Caregiver" />;
   const subtitle =
     downloadProgress < 1
       ? "Fetching records…"
@@ -69,8 +72,9 @@ export function DogCard({ dog }) {
               {dog.name}
             </AppText>
             {subtitle !== "" && <DetailsText text={subtitle} />}
+            {isLargeText && <View style={styles.row}>{roleBadge}</View>}
           </View>
-          {!isOwner && <Badge label="Caregiver" />}
+          {!isLargeText && roleBadge}
           <Icon name="chevron-right" color="textSecondary" />
         </View>
         {downloadProgress < 1 ? (

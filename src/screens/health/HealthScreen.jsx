@@ -6,6 +6,7 @@ import { ReminderPermissionNotice } from "@/components/reminders/ReminderPermiss
 import { DownloadProgressCard } from "@/components/sync/DownloadProgressCard";
 import { SyncNotice } from "@/components/sync/SyncNotice";
 import { Button } from "@/components/ui/Button";
+import { ChipGroup } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
@@ -13,6 +14,7 @@ import { PageHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { RECORD_KINDS } from "@/features/records/recordKinds";
 import { useDog, useIsOwner } from "@/hooks/useDog";
+import { useIsLargeText } from "@/hooks/useWindowLayout";
 import { ROUTES } from "@/navigation/routeNames";
 import { selectRecords } from "@/store/selectors/recordSelectors";
 import { selectIsDogDownloading } from "@/store/selectors/syncSelectors";
@@ -56,6 +58,7 @@ export function HealthScreen({ navigation }) {
   const isDownloading = useSelector((state) => selectIsDogDownloading(state, dog.id));
   const { List, routeName, emptyTitle, emptyMessage } = TABS[collection];
   const { label, icon, color } = RECORD_KINDS[collection];
+  const TabPicker = useIsLargeText() ? ChipGroup : SegmentedControl;
   const addButtonProps = {
     label: `Add ${label.toLowerCase()}`,
     icon: "plus",
@@ -83,7 +86,7 @@ export function HealthScreen({ navigation }) {
           <SyncNotice />
           <TodayDosesCard dogId={dog.id} />
           <ReminderPermissionNotice />
-          <SegmentedControl
+          <TabPicker
             label="Records"
             options={TAB_OPTIONS}
             value={collection}

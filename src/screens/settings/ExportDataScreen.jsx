@@ -42,7 +42,7 @@ export function ExportDataScreen() {
   });
 
   return (
-    <Screen header={<DetailHeader title={`Export ${dog.name}’s data`} />}>
+    <Screen header={<DetailHeader title="Export my data" isAboutDog />}>
       {errorMessage && (
         <Notice
           tone="danger"

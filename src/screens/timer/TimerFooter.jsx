@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -10,7 +10,7 @@ import { useQuickLog } from "@/hooks/logging/useQuickLog";
 import { useRepeatGuard } from "@/hooks/logging/useRepeatGuard";
 import { ROUTES } from "@/navigation/routeNames";
 import { getTint } from "@/theme/colors";
-import { RADIUS } from "@/theme/metrics";
+import { RADIUS, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/useTheme";
 
 /** Large enough to hit with one hand on the lead. */
@@ -54,10 +54,10 @@ export function TimerFooter({ dogId, type, timer }) {
   return (
     <>
       {type === "walk" && (
-        <Columns>
+        <View style={styles.pottyButtons}>
           <WalkPottyButton type="pee" onPress={() => logType("pee", { location: "outside" })} />
           <WalkPottyButton type="poop" onPress={() => logType("poop", { location: "outside" })} />
-        </Columns>
+        </View>
       )}
       <Button
         label="Stop"
@@ -71,7 +71,9 @@ export function TimerFooter({ dogId, type, timer }) {
 }
 
 const styles = StyleSheet.create({
+  pottyButtons: { flexDirection: "row", gap: SPACING.cardGap },
   pottyButton: {
+    flex: 1,
     minHeight: 76,
     borderRadius: RADIUS.card,
     flexDirection: "row",

@@ -12,6 +12,7 @@ import {
 } from "@/features/trends/createTrendPeriods";
 import { useDog, useIsDogLoading } from "@/hooks/useDog";
 import { useRecentEntries } from "@/hooks/useRecentEntries";
+import { useIsLargeText } from "@/hooks/useWindowLayout";
 import { createOptions } from "@/utils/createOptions";
 import { ActivitySection } from "./ActivitySection";
 import { HabitsSection } from "./HabitsSection";
@@ -49,17 +50,21 @@ export function TrendsScreen({ navigation, route }) {
   const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
   const isLoading = useIsDogLoading();
   const section = route.params?.section ?? "potty";
+  const isLargeText = useIsLargeText();
+  const rangePicker = (
+    <SegmentedControl label="Range" options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
+  );
 
   return (
     <Screen
       header={
         <PageHeader title="Trends" isAboutDog>
-          <SegmentedControl label="Range" options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
+          {!isLargeText && rangePicker}
         </PageHeader>
       }
     >
+      {isLargeText && rangePicker}
       <ChipGroup
-        isScrollable
         options={SECTION_OPTIONS}
         value={section}
         onChange={(value) => navigation.setParams({ section: value })}
