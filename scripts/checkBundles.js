@@ -5,6 +5,7 @@ const os = require("node:os");
 const path = require("node:path");
 
 const PLATFORMS = ["ios", "android"];
+// Applies to a build with a source map. Without one, Hermes keeps its debug information in the bytecode.
 const MAX_BYTECODE_BYTES = 7_000_000;
 // A source map lists paths from the project root, with a leading slash.
 const ENTRY_SOURCE = "/index.js";
