@@ -6,6 +6,7 @@ import { selectCanEditEntry } from "@/store/selectors/entrySelectors";
 import { selectLostDogNames, selectOutboxItems } from "@/store/selectors/syncSelectors";
 import { logEntry, updateEntry } from "@/store/thunks/entryThunks";
 import { stopTimer } from "@/store/thunks/timerThunks";
+import { waitUntilListenersOpen } from "./gateDatabase";
 import {
   launchClient,
   launchHousehold,
@@ -35,7 +36,7 @@ function createSteps(dogId, pickItem) {
     (client) => client.setOnline(false),
     (client) => client.setOnline(true),
     (client) => loseNextAcknowledgement(client),
-    (client) => client.relaunch(),
+    (client) => client.relaunch().then(waitUntilListenersOpen),
   ];
 }
 

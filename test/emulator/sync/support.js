@@ -3,6 +3,7 @@ import { selectPartitions } from "@/store/selectors/recordSelectors";
 import { connectToEmulators } from "../../fakes/connectToEmulators";
 import { createTestClient, waitUntil } from "../../fakes/createTestClient";
 import { createHousehold, readServerRecords } from "../../fakes/emulatorFixtures";
+import { gateDatabase } from "./gateDatabase";
 
 const clients = [];
 
@@ -10,7 +11,9 @@ afterEach(() => Promise.all(clients.splice(0).map((client) => client.stop())));
 
 /** Launches the real store, sync engine and Firebase SDK as `user`. */
 export async function launchClient(user) {
-  const client = createTestClient({ user, remoteServices: await connectToEmulators(user) });
+  const services = await connectToEmulators(user);
+  const remoteServices = { ...services, database: gateDatabase(services.database) };
+  const client = createTestClient({ user, remoteServices });
   clients.push(client);
   await client.launch();
   await client.waitUntilSynced();

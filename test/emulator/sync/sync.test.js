@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { DAY_MS, MINUTE_MS } from "@/features/time/timeUnits";
 import { selectDog, selectDogs } from "@/store/selectors/dogSelectors";
 import { selectLostDogNames, selectOutboxItems } from "@/store/selectors/syncSelectors";
@@ -66,6 +67,14 @@ test("the edited note of a 30-day-old entry reaches the other member", async () 
   ownerClient.dispatch(updateEntry(ownerClient.getEntries(dog.id)[0], { note: "Edited" }));
   await syncClients(bothClients, dog.id);
   expect(caregiverClient.getEntries(dog.id)).toMatchObject([{ note: "Edited" }]);
+});
+
+test("a new entry reaches a phone whose first download was large", async () => {
+  const entries = range(1100).map((index) => buildEntry("pee", NOW, { updatedAt: (index + 1) * DAY_MS }));
+  const { dog, ownerClient, caregiverClient, bothClients } = await launchHousehold({ records: { entries } });
+  ownerClient.dispatch(logEntry({ dogId: dog.id, type: "meal" }));
+  await syncClients(bothClients, dog.id);
+  expect(caregiverClient.getEntries(dog.id)).toHaveLength(1101);
 });
 
 test("a removed caregiver's refused write wipes the dog", async () => {
