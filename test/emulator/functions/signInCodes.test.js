@@ -13,7 +13,7 @@ let stopMailServer = null;
 beforeAll(async () => {
   stopMailServer = await startMailServer(receiveMail);
 });
-beforeEach(() =>
+afterEach(() =>
   Promise.all(
     ["rateLimits", "signInCodes"].map((name) =>
       adminFirestore.recursiveDelete(adminFirestore.collection(name)),
