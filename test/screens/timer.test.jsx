@@ -116,6 +116,13 @@ test("a caregiver gets no Edit on another member's timer", async () => {
   expect([screen.queryByText("By Alex") !== null, queryButton("Edit")]).toEqual([true, null]);
 });
 
+test("a caregiver ends another member's forgotten timer at an earlier time", async () => {
+  const { client } = await renderWithTimer("walk", { ageMs: 3 * HOUR_MS, user: CAREGIVER });
+  await pressButton(/On a walk/);
+  await pickValue("It ended earlier", "2027-01-08T08:30");
+  expect(client.getEntries()).toMatchObject([{ endAt: parseUtc("2027-01-08T08:30") }]);
+});
+
 describe("the correction prompt", () => {
   test("accepts an end for a timer left running for 9 days", async () => {
     const { client } = await renderWithTimer("crate", { ageMs: 9 * DAY_MS });

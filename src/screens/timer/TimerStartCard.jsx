@@ -2,13 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
+import { EndTimeButton } from "@/components/entries/EndTimeButton";
 import { FieldFrame } from "@/components/forms/FieldFrame";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Chip, ChipGroup, ChipRow } from "@/components/ui/Chip";
 import { TIME_SHIFTS } from "@/features/entries/entryOptions";
-import { useFormatter } from "@/hooks/useClock";
+import { HOUR_MS } from "@/features/time/timeUnits";
+import { useFormatter, useNow } from "@/hooks/useClock";
 import { useMemberName } from "@/hooks/useDog";
 import { useNameOptions } from "@/hooks/useNameOptions";
 import { ROUTES } from "@/navigation/routeNames";
@@ -39,6 +41,7 @@ export function TimerStartCard({ timer }) {
   const authorName = useMemberName(timer.dogId, timer.authorId);
   const canEdit = useSelector((state) => selectCanEditEntry(state, timer));
   const [isAtLimit, setIsAtLimit] = useState(false);
+  const isLongRunning = useNow() - timer.startAt >= HOUR_MS;
   const openForm = (params) => navigation.navigate(ROUTES.entry, { entryId: timer.id, ...params });
 
   function shiftStart(shiftMs) {
@@ -57,6 +60,7 @@ export function TimerStartCard({ timer }) {
         </View>
         {canEdit && <Button label="Edit" variant="tonal" isSmall onPress={() => openForm()} />}
       </View>
+      {isLongRunning && <EndTimeButton timer={timer} label="It ended earlier" variant="tonal" isSmall />}
       {timer.note && <AppText>{timer.note}</AppText>}
       {canEdit && (
         <FieldFrame hint={isAtLimit ? "This is as far back as it can start." : null}>

@@ -1,44 +1,24 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { ValuePicker } from "@/components/forms/ValuePicker";
+import { EndTimeButton } from "@/components/entries/EndTimeButton";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
-import { getEndError } from "@/features/entries/entryTimeRules";
 import { ENTRY_TYPES } from "@/features/entries/entryTypes";
-import { getLocalDate } from "@/features/time/calendar";
 import { formatTimeSince } from "@/features/time/formatDuration";
-import { HOUR_MS } from "@/features/time/timeUnits";
 import { findOverdueTimer } from "@/features/timers/findOverdueTimer";
-import { useStopToast } from "@/hooks/logging/useStopToast";
-import { useCalendar, useNow } from "@/hooks/useClock";
+import { useFormatter, useNow } from "@/hooks/useClock";
 import { useDeleteRecord } from "@/hooks/useDeleteRecord";
-import { useServices } from "@/hooks/useServices";
 import { selectCanEditEntry, selectRunningTimers } from "@/store/selectors/entrySelectors";
 import { selectLocalDogState } from "@/store/selectors/sessionSelectors";
 import { localDogStateChanged } from "@/store/slices/localDogStateSlice";
-import { stopTimer } from "@/store/thunks/timerThunks";
 
 function CorrectionSheet({ timer, onKeepRunning }) {
-  const dispatch = useDispatch();
   const now = useNow();
-  const { getNow } = useServices();
-  const { today, timeZone, formatter } = useCalendar();
-  const showStopToast = useStopToast();
+  const formatter = useFormatter();
   const deleteEntry = useDeleteRecord("entries");
   const canDiscard = useSelector((state) => selectCanEditEntry(state, timer));
-  const [errorMessage, setErrorMessage] = useState(null);
-  const [isPicking, setIsPicking] = useState(false);
   const { label } = ENTRY_TYPES[timer.type];
-
-  function stopAtPickedTime(pickedAt) {
-    const endError = getEndError({ startAt: timer.startAt, endAt: pickedAt, now: getNow() });
-    setErrorMessage(endError);
-    if (!endError)
-      showStopToast(dispatch(stopTimer({ dogId: timer.dogId, type: timer.type, stoppedAt: pickedAt })));
-  }
 
   return (
     <Sheet title={`${label} timer still running`} onClose={onKeepRunning}>
@@ -46,8 +26,7 @@ function CorrectionSheet({ timer, onKeepRunning }) {
         It started {formatter.formatTimePhrase(timer.startAt)}, {formatTimeSince(timer.startAt, now)} ago. If
         it was left on by mistake, set when it really ended.
       </AppText>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <Button label="Set the end time" icon="clock-edit-outline" onPress={() => setIsPicking(true)} />
+      <EndTimeButton timer={timer} label="Set the end time" />
       <Button label="Keep it running" variant="tonal" onPress={onKeepRunning} />
       {canDiscard && (
         <Button
@@ -55,17 +34,6 @@ function CorrectionSheet({ timer, onKeepRunning }) {
           variant="tonal"
           color="danger"
           onPress={() => deleteEntry(timer, `${label} timer discarded`)}
-        />
-      )}
-      {isPicking && (
-        <ValuePicker
-          title="When did it end?"
-          mode="datetime"
-          value={timer.startAt + HOUR_MS}
-          minDate={getLocalDate(timer.startAt, timeZone)}
-          maxDate={today.date}
-          onPick={stopAtPickedTime}
-          onClose={() => setIsPicking(false)}
         />
       )}
     </Sheet>
