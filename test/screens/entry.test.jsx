@@ -84,3 +84,9 @@ test("a caregiver opens another member's entry read-only", async () => {
   await pressButton(/Half a scoop/);
   expect(screen.getAllByRole("button").map((button) => button.props.accessibilityLabel)).toEqual(["Close"]);
 });
+
+test("a long press on Note puts the cursor in the note", async () => {
+  await renderApp();
+  await longPressQuickLog("Note");
+  expect(screen.getByPlaceholderText("Anything worth remembering")).toHaveProp("autoFocus", true);
+});

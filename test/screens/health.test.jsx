@@ -5,7 +5,7 @@ import { createFakeNotifier } from "../fakes/createFakeNotifier";
 import { createHouseholdServer } from "../fakes/createFakeServer";
 import { NOW } from "../fakes/createTestClient";
 import { buildAppointment, buildMark, buildMedication, buildVaccination } from "../fakes/medicationBuilders";
-import { buildDog, CAREGIVER, DOG_ID, OWNER, parseUtc } from "../fakes/recordBuilders";
+import { buildDog, buildEntry, CAREGIVER, DOG_ID, OWNER, parseUtc } from "../fakes/recordBuilders";
 import { fillField, openTab, pickValue, pressButton, queryButton, renderApp, selectOption } from "./support";
 
 const DROPS = buildMedication({ times: ["08:00"], enteredAt: parseUtc("2027-01-08T07:00") });
@@ -150,6 +150,17 @@ describe("records", () => {
     server.putDog(buildDog({ id: "dog-juno", name: "Juno" }), [OWNER]);
     await openHealth({ server });
     expect(screen.getByText("Biscuit")).toBeOnTheScreen();
+  });
+
+  test("the vet's summary counts pad visits for a dog that uses a pad", async () => {
+    const sharePdf = jest.fn();
+    await openHealth({
+      dogFields: { defaultPottyLocation: "inside" },
+      records: { entries: [buildEntry("pee", NOW, { location: "inside" })] },
+      services: { sharePdf },
+    });
+    for (const name of ["Summary for the vet", "Share PDF"]) await pressButton(name);
+    expect(sharePdf.mock.lastCall[0].html).toContain("On target, counting the pad");
   });
 
   test("a caregiver opens a record read-only", async () => {

@@ -27,8 +27,8 @@ test("code sign-in and joining", async ({ launchPhone }) => {
   await captureScreen(phone, "join-errors");
 });
 
-test("Members", async ({ openToday }) => {
-  const { phone } = await openToday();
+test("Members", async ({ openDemo }) => {
+  const phone = await openDemo();
   for (const name of ["Settings", /^Members/]) await phone.tapButton(name);
   await captureScreen(phone, "members");
   await phone.tapButton("Create invite code");

@@ -4,7 +4,7 @@ import { createStyleHook } from "@/theme/useTheme";
 import { Card } from "./Card";
 import { SectionLabel } from "./SectionLabel";
 
-export function Divider() {
+function Divider() {
   return <View style={useStyles().divider} />;
 }
 

@@ -22,7 +22,7 @@ export function StatStrip({ stats }) {
             onPress={onPress}
             style={isStacked ? styles.stackedStat : [styles.stat, index > 0 && styles.dividedStat]}
           >
-            <AppText variant="button" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant={isStacked ? "control" : "button"} numberOfLines={1} adjustsFontSizeToFit>
               {value}
             </AppText>
             <AppText variant="secondary" align={isStacked ? "left" : "center"} style={styles.label}>

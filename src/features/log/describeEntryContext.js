@@ -15,7 +15,7 @@ export function getEntriesDuringWalk(walk, nearbyEntries) {
 }
 
 /** "2 pees, 1 poop", or "" when there were none. */
-export function describeWalkPotties(walk, nearbyEntries) {
+function describeWalkPotties(walk, nearbyEntries) {
   const walkEntries = getEntriesDuringWalk(walk, nearbyEntries);
   return ["pee", "poop"]
     .map((type) => ({ type, count: walkEntries.filter((entry) => entry.type === type).length }))

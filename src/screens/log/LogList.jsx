@@ -3,12 +3,12 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DayTotals } from "@/components/entries/DayTotals";
 import { Timeline } from "@/components/entries/Timeline";
+import { DownloadProgressCard } from "@/components/sync/DownloadProgressCard";
 import { SyncNotice } from "@/components/sync/SyncNotice";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
-import { SkeletonCards } from "@/components/ui/SkeletonCards";
 import { ENTRY_TYPES } from "@/features/entries/entryTypes";
 import { getDay } from "@/features/time/calendar";
 import { useCalendar } from "@/hooks/useClock";
@@ -25,7 +25,7 @@ const PAGE_ENTRY_COUNT = 60;
 function EmptyLog({ dog, isFiltered, onClearFilters }) {
   const navigation = useNavigation();
   const isLoading = useIsDogLoading();
-  if (isLoading) return <SkeletonCards />;
+  if (isLoading) return <DownloadProgressCard dog={dog} />;
   if (isFiltered) {
     return (
       <EmptyState

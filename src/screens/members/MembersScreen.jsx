@@ -43,7 +43,8 @@ export function MembersScreen() {
             icon="account"
             iconColor="training"
             title={member.displayName}
-            subtitle={`Caregiver · joined ${formatter.formatDatePhrase(getLocalDate(member.joinedAt, timeZone))}`}
+            subtitle="Caregiver"
+            detail={`Joined ${formatter.formatDatePhrase(getLocalDate(member.joinedAt, timeZone))}`}
             controls={
               <Button
                 label="Remove"

@@ -46,6 +46,7 @@ export function SyncStatusScreen() {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const items = sort(useSelector(selectOutboxItems), (item) => -item.payload.updatedAt);
+  const refusedItems = items.filter((item) => item.isRefused);
   const [discardedItemId, setDiscardedItemId] = useState(null);
   const discardedItem = items.find((item) => item.id === discardedItemId);
   const renderRow = (item) => (
@@ -74,11 +75,13 @@ export function SyncStatusScreen() {
           message="Everything from this phone has been sent to your household."
         />
       )}
-      <PagedRowGroup
-        label="Couldn’t be synced"
-        items={items.filter((item) => item.isRefused)}
-        renderRow={renderRow}
-      />
+      <PagedRowGroup label="Couldn’t be synced" items={refusedItems} renderRow={renderRow} />
+      {refusedItems.length > 0 && (
+        <Notice
+          tone="warning"
+          message="Only this phone has these changes. Retry, or discard one to go back to your household’s version."
+        />
+      )}
       <PagedRowGroup
         label="Waiting to sync"
         items={items.filter((item) => !item.isRefused)}

@@ -1,4 +1,5 @@
 import { useSelector } from "react-redux";
+import { DownloadProgressCard } from "@/components/sync/DownloadProgressCard";
 import { SyncNotice } from "@/components/sync/SyncNotice";
 import { PracticeBanner } from "@/components/training/PracticeBanner";
 import { AppPressable } from "@/components/ui/AppPressable";
@@ -7,7 +8,6 @@ import { Icon } from "@/components/ui/Icon";
 import { Screen } from "@/components/ui/Screen";
 import { PageHeader } from "@/components/ui/ScreenHeader";
 import { SectionLabel } from "@/components/ui/SectionLabel";
-import { SkeletonCards } from "@/components/ui/SkeletonCards";
 import { useDog, useIsDogLoading } from "@/hooks/useDog";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { ROUTES } from "@/navigation/routeNames";
@@ -37,7 +37,7 @@ export function TrainingScreen({ navigation }) {
       <PracticeBanner dogId={dog.id} />
       <SyncNotice />
       {isLoading ? (
-        <SkeletonCards />
+        <DownloadProgressCard dog={dog} />
       ) : (
         <>
           <AppPressable isWide onPress={() => navigation.navigate(ROUTES.goodCitizen)}>

@@ -1,10 +1,10 @@
 import { useMemo, useState } from "react";
+import { DownloadProgressCard } from "@/components/sync/DownloadProgressCard";
 import { SyncNotice } from "@/components/sync/SyncNotice";
 import { ChipGroup } from "@/components/ui/Chip";
 import { Screen } from "@/components/ui/Screen";
 import { PageHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { SkeletonCards } from "@/components/ui/SkeletonCards";
 import {
   createTrendPeriods,
   MIN_LOGGED_DAY_COUNT,
@@ -70,7 +70,11 @@ export function TrendsScreen({ navigation, route }) {
         onChange={(value) => navigation.setParams({ section: value })}
       />
       <SyncNotice />
-      {isLoading ? <SkeletonCards /> : <TrendsContent dog={dog} section={section} dayCount={dayCount} />}
+      {isLoading ? (
+        <DownloadProgressCard dog={dog} />
+      ) : (
+        <TrendsContent dog={dog} section={section} dayCount={dayCount} />
+      )}
     </Screen>
   );
 }
