@@ -1,9 +1,8 @@
-const path = require("node:path");
-
 module.exports = (api) => {
   api.cache(true);
   return {
     presets: ["babel-preset-expo"],
-    plugins: [["module-resolver", { alias: { "@": path.join(__dirname, "src") } }]],
+    // A relative alias keeps absolute paths out of Metro's cache, which checkouts share.
+    plugins: [["module-resolver", { cwd: __dirname, alias: { "@": "./src" } }]],
   };
 };

@@ -17,3 +17,7 @@ afterEach(() => {
   consoleError.mockClear();
   expect(caughtErrors.map(([, error]) => error)).toEqual([]);
 });
+
+// The preset's font scale is 2, which would render only the large-text layouts.
+const { Dimensions } = require("react-native");
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });

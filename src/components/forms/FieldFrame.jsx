@@ -8,7 +8,7 @@ export function FieldFrame({ label, hint, errorMessage, children }) {
       {label && <AppText variant="control">{label}</AppText>}
       {children}
       {errorMessage && (
-        <AppText variant="secondary" color="danger" role="alert" aria-live="polite">
+        <AppText variant="secondary" color="danger" role="alert">
           {errorMessage}
         </AppText>
       )}

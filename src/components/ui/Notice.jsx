@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useIsLargeText } from "@/hooks/useWindowLayout";
 import { RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/useTheme";
@@ -12,6 +13,11 @@ export function Notice({ message, tone = "primary", icon, actionLabel, onAction 
   const { backgroundColor, color } = getToneColors(useTheme().colors, tone);
   const isLargeText = useIsLargeText();
   const isError = tone === "danger";
+
+  useEffect(() => {
+    if (isError) AccessibilityInfo.announceForAccessibility(message);
+  }, [isError, message]);
+
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Icon
@@ -19,13 +25,7 @@ export function Notice({ message, tone = "primary", icon, actionLabel, onAction 
         size={18}
         color={color}
       />
-      <AppText
-        variant="secondary"
-        color={color}
-        role={isError ? "alert" : undefined}
-        aria-live="polite"
-        style={styles.message}
-      >
+      <AppText variant="secondary" color={color} role={isError ? "alert" : undefined} style={styles.message}>
         {message}
       </AppText>
       {actionLabel && (

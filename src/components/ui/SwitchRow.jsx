@@ -10,7 +10,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
       {...rowProps}
       controls={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.primary, false: colors.switchTrack }}

@@ -1,14 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useMemo } from "react";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { describeActivePattern, describeTriggerPattern } from "@/features/insights/describeInsights";
-import { findTriggerPatterns } from "@/features/insights/findTriggerPatterns";
-import { getTodayHint } from "@/features/insights/getTodayHint";
-import { HISTORY_DAY_COUNT } from "@/features/insights/predictNextPee";
 import { useCalendar, useNow } from "@/hooks/useClock";
-import { useRecentEntries } from "@/hooks/useRecentEntries";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { ROUTES } from "@/navigation/routeNames";
+import { selectTodayHint } from "@/store/selectors/insightSelectors";
 
 function describeWindow({ startAt, endAt, isNight }, formatter) {
   return `${isNight ? "At night, often" : "Often goes"} ${formatter.formatTime(startAt)} to ${formatter.formatTime(endAt)}`;
@@ -18,14 +15,8 @@ function describeWindow({ startAt, endAt, isNight }, formatter) {
 export function HabitHint({ dogId }) {
   const navigation = useNavigation();
   const now = useNow();
-  const { timeZone, formatter } = useCalendar();
-  // Deferred, so that a quick log's toast is on screen before the patterns are recomputed.
-  const entries = useDeferredValue(useRecentEntries(dogId, HISTORY_DAY_COUNT).entries);
-  const patterns = useMemo(() => findTriggerPatterns({ entries, timeZone }), [entries, timeZone]);
-  const hint = useMemo(
-    () => getTodayHint({ entries, patterns, now, timeZone }),
-    [entries, now, patterns, timeZone],
-  );
+  const calendar = useCalendar();
+  const hint = useFocusedSelector((state) => selectTodayHint(state, dogId, calendar, now));
   if (!hint) return null;
 
   function openEvidence() {
@@ -39,7 +30,7 @@ export function HabitHint({ dogId }) {
         variant={hint.pattern ? "control" : "secondary"}
         color={hint.pattern ? "primary" : "textSecondary"}
       >
-        {hint.pattern ? describeActivePattern(hint.pattern) : describeWindow(hint.window, formatter)}
+        {hint.pattern ? describeActivePattern(hint.pattern) : describeWindow(hint.window, calendar.formatter)}
       </AppText>
     </AppPressable>
   );

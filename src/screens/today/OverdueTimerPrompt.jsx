@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
 import { EndTimeButton } from "@/components/entries/EndTimeButton";
 import { AppText } from "@/components/ui/AppText";
@@ -44,12 +43,11 @@ function CorrectionSheet({ timer, onKeepRunning }) {
 export function OverdueTimerPrompt({ dogId }) {
   const dispatch = useDispatch();
   const now = useNow();
-  const isFocused = useIsFocused();
   const { keptAtByType } = useSelector((state) => selectLocalDogState(state, dogId));
   const timer = useSelector((state) =>
     findOverdueTimer({ runningTimers: selectRunningTimers(state, dogId), keptAtByType, now }),
   );
-  if (!timer || !isFocused) return null;
+  if (!timer) return null;
 
   const keepRunning = () =>
     dispatch(
