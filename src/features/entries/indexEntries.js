@@ -19,8 +19,8 @@ function findLatestEntry(entries, type) {
 }
 
 /** Resolves and sorts one month's entries, and summarises them so that queries can skip the month. */
-export function indexEntries(storedEntries, timerStops) {
-  const entries = resolveTimerEnds(storedEntries, timerStops).sort(compareByStart);
+export function indexEntries(storedEntries, stopTimesByType = {}) {
+  const entries = resolveTimerEnds(storedEntries, stopTimesByType).sort(compareByStart);
   const entriesByType = groupByType(entries);
   const runningTimers = TIMER_TYPES.flatMap(
     (type) => entriesByType[type]?.filter((timer) => timer.endAt === null) ?? [],

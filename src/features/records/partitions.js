@@ -1,4 +1,6 @@
 // `partitions` is one collection of one dog: { [partitionKey]: { [recordId]: record } }.
+import isEqual from "fast-deep-equal";
+import { getPartitionKey } from "./collections";
 
 export function findPartitionKey(partitions, recordId) {
   return Object.keys(partitions).find((partitionKey) => partitions[partitionKey][recordId]) ?? null;
@@ -28,4 +30,24 @@ export function getWinningRemoteRecords(partitions, remoteRecords) {
   return remoteRecords.filter(
     (remoteRecord) => remoteRecord.updatedAt >= (findRecord(partitions, remoteRecord.id)?.updatedAt ?? 0),
   );
+}
+
+/** Returns a copy of each partition that storing the records changes, by partitionKey. */
+export function getChangedPartitions(partitions, collection, records) {
+  const changedPartitions = {};
+
+  function getCopy(partitionKey) {
+    changedPartitions[partitionKey] ??= { ...partitions[partitionKey] };
+    return changedPartitions[partitionKey];
+  }
+
+  for (const record of records) {
+    const previousKey = findPartitionKey(partitions, record.id);
+    // The server echoes each local write. An unchanged partition is neither re-indexed nor saved again.
+    if (previousKey && isEqual(partitions[previousKey][record.id], record)) continue;
+    const partitionKey = getPartitionKey(collection, record);
+    if (previousKey && previousKey !== partitionKey) delete getCopy(previousKey)[record.id];
+    getCopy(partitionKey)[record.id] = record;
+  }
+  return changedPartitions;
 }

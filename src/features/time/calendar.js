@@ -66,12 +66,16 @@ export function countDaysBetween(fromDate, toDate) {
   return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
 }
 
+// Every recomputation after a tap asks for the same few dozen days.
+const daysByKey = new Map();
+
 export function getDay(date, timeZone) {
-  return {
-    date,
-    startAt: getInstant(date, "00:00", timeZone),
-    endAt: getInstant(addCalendarDays(date, 1), "00:00", timeZone),
-  };
+  const key = `${timeZone} ${date}`;
+  if (!daysByKey.has(key)) {
+    const startAt = getInstant(date, "00:00", timeZone);
+    daysByKey.set(key, { date, startAt, endAt: getInstant(addCalendarDays(date, 1), "00:00", timeZone) });
+  }
+  return daysByKey.get(key);
 }
 
 /** Returns dayCount consecutive days that end with lastDate, oldest first. */

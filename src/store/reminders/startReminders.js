@@ -1,4 +1,3 @@
-import pLimit from "p-limit";
 import { listReminders } from "@/features/reminders/listReminders";
 import { selectReminderSources } from "@/store/selectors/reminderSelectors";
 import { selectIsRehydrated, selectPreferences, selectUser } from "@/store/selectors/sessionSelectors";
@@ -6,6 +5,7 @@ import { selectIsHistoryLoaded } from "@/store/selectors/syncSelectors";
 import { reminderStatusChanged } from "@/store/slices/remindersSlice";
 import { subscribeToChanges } from "@/store/sync/subscribeToChanges";
 import { logError } from "@/store/thunks/errorLogThunks";
+import { coalesceRuns } from "@/utils/coalesceRuns";
 import { createReconciler } from "./createReconciler";
 
 // Before local data is loaded, every reminder would look stale.
@@ -24,8 +24,6 @@ export function startReminders(
 ) {
   const onError = (error) => store.dispatch(logError(error));
   const reconcile = createReconciler({ notifier, storage, onError });
-  const runSerially = pLimit(1);
-  let queuedRun = null;
 
   async function reconcileState() {
     const { permission, isExact } = await notifier.getPermission();
@@ -42,15 +40,7 @@ export function startReminders(
     await reconcile(permission === "granted" ? reminders : [], isExact);
   }
 
-  // A run that has not started yet will read the newest state, so further requests share it.
-  function reconcileReminders() {
-    queuedRun ??= runSerially(() => {
-      queuedRun = null;
-      return reconcileState().catch(onError);
-    });
-    return queuedRun;
-  }
-
+  const reconcileReminders = coalesceRuns(() => reconcileState().catch(onError));
   subscribeToChanges(store, selectInputs, reconcileReminders);
   subscribeToForeground(reconcileReminders);
   return reconcileReminders;

@@ -17,7 +17,6 @@ const getLogMonth = weakMapMemoize((partition) => {
   const givenMarks = getLiveRecords(partition).filter((mark) => mark.status === "given");
   return indexEntries(
     givenMarks.map((mark) => ({ id: mark.id, type: "dose", startAt: mark.at, endAt: null, mark })),
-    [],
   );
 });
 

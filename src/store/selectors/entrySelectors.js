@@ -6,6 +6,7 @@ import { findEntriesInRange, indexEntries } from "@/features/entries/indexEntrie
 import { getNameSuggestions, listUsedNames } from "@/features/entries/nameSuggestions";
 import { addMonthsToKey, getMonthKey } from "@/features/records/collections";
 import { HOUR_MS, MINUTE_MS } from "@/features/time/timeUnits";
+import { getStopTimesByType } from "@/features/timers/resolveTimerEnds";
 import { selectIsOwner } from "./dogSelectors";
 import { getLiveRecords, selectPartitions, selectRecord } from "./recordSelectors";
 import { selectUserId } from "./sessionSelectors";
@@ -17,12 +18,13 @@ const getAdjacentMonthKeys = weakMapMemoize((monthKey) => ({
   nextKey: addMonthsToKey(monthKey, 1),
 }));
 
+const getStopTimes = weakMapMemoize((...stopPartitions) =>
+  getStopTimesByType(stopPartitions.flatMap((partition) => getLiveRecords(partition))),
+);
+
 // Memoised per partition, so a write re-indexes only the months that it affects.
 const indexMonth = weakMapMemoize((entryPartition, ...stopPartitions) =>
-  indexEntries(
-    getLiveRecords(entryPartition),
-    stopPartitions.flatMap((partition) => getLiveRecords(partition)),
-  ),
+  indexEntries(getLiveRecords(entryPartition), getStopTimes(...stopPartitions)),
 );
 
 // A stop is stored in the month of its timer's start. The adjacent months hold the stops of a duplicate

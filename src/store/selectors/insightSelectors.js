@@ -5,6 +5,8 @@ import { HISTORY_DAY_COUNT } from "@/features/insights/predictNextPee";
 import { DAY_MS } from "@/features/time/timeUnits";
 import { selectEntriesInRange } from "./entrySelectors";
 
+const CACHED_DOG_COUNT = 4;
+
 const getHistoryStartAt = (today) => today.startAt - HISTORY_DAY_COUNT * DAY_MS;
 
 function isSameHistory(first, second) {
@@ -16,7 +18,10 @@ function isSameHistory(first, second) {
 }
 
 // Patterns come from the days before today, so a quick log does not recompute them.
-const getPatterns = lruMemoize(findTriggerPatterns, isSameHistory);
+const getPatterns = lruMemoize(findTriggerPatterns, {
+  equalityCheck: isSameHistory,
+  maxSize: CACHED_DOG_COUNT,
+});
 
 function selectPatterns(state, dogId, { today, timeZone }) {
   return getPatterns({

@@ -18,8 +18,10 @@ const outboxSlice = createSlice({
     outboxLoaded(state, { payload }) {
       for (const { value: item } of payload) addItem(state, item);
     },
-    pushAcknowledged(state, { payload: item }) {
-      if (isUnchangedSincePush(state, item)) delete state[item.id];
+    pushesAcknowledged(state, { payload: items }) {
+      for (const item of items) {
+        if (isUnchangedSincePush(state, item)) delete state[item.id];
+      }
     },
     pushFailed(state, { payload: { item, isRefused } }) {
       if (isUnchangedSincePush(state, item))
@@ -54,6 +56,12 @@ const outboxSlice = createSlice({
   },
 });
 
-export const { outboxLoaded, pushAcknowledged, pushFailed, outboxItemRemoved, outboxCleared, backOffReset } =
-  outboxSlice.actions;
+export const {
+  outboxLoaded,
+  pushesAcknowledged,
+  pushFailed,
+  outboxItemRemoved,
+  outboxCleared,
+  backOffReset,
+} = outboxSlice.actions;
 export const outboxReducer = outboxSlice.reducer;

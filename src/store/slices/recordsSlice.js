@@ -1,7 +1,8 @@
 import { createSlice, freeze, original } from "@reduxjs/toolkit";
+import { flatGroup } from "d3-array";
 import isEqual from "fast-deep-equal";
-import { getPartitionKey, SINGLE_PARTITION_KEY } from "@/features/records/collections";
-import { findPartitionKey, findStaleCopies } from "@/features/records/partitions";
+import { SINGLE_PARTITION_KEY } from "@/features/records/collections";
+import { findPartitionKey, findStaleCopies, getChangedPartitions } from "@/features/records/partitions";
 import { dogCreated, dogWiped, recordDiscarded, recordSaved, remoteRecordsAccepted } from "@/store/actions";
 
 // Reading the original state avoids creating an Immer draft for every partition and record.
@@ -15,17 +16,14 @@ function getDraftPartitions(state, { dogId, collection }) {
   return state[dogId][collection];
 }
 
-function upsertRecord(state, { dogId, collection, record }) {
+function upsertRecords(state, { dogId, collection }, records) {
   const partitions = readPartitions(state, { dogId, collection });
-  const previousKey = findPartitionKey(partitions, record.id);
-  // The server echoes each local write. An unchanged partition is neither re-indexed nor saved again.
-  if (previousKey && isEqual(partitions[previousKey][record.id], record)) return;
-
-  const draftPartitions = getDraftPartitions(state, { dogId, collection });
-  const partitionKey = getPartitionKey(collection, record);
-  if (previousKey && previousKey !== partitionKey) delete draftPartitions[previousKey][record.id];
-  draftPartitions[partitionKey] ??= {};
-  draftPartitions[partitionKey][record.id] = record;
+  for (const [partitionKey, partition] of Object.entries(
+    getChangedPartitions(partitions, collection, records),
+  )) {
+    // A shallow freeze stops Immer from walking every record.
+    getDraftPartitions(state, { dogId, collection })[partitionKey] = freeze(partition);
+  }
 }
 
 /** State shape: { [dogId]: { [collection]: { [partitionKey]: { [recordId]: record } } } }. */
@@ -38,14 +36,21 @@ const recordsSlice = createSlice({
       for (const { partitionKey, value: partition, ...path } of payload) {
         // Records written before their partition was loaded are newer than the stored ones.
         const newerRecords = readPartitions(state, path)[partitionKey];
-        // A shallow freeze stops Immer from walking every record.
         const mergedPartition = freeze(newerRecords ? { ...partition, ...newerRecords } : partition);
         getDraftPartitions(state, path)[partitionKey] = mergedPartition;
       }
     },
     outboxReplayed(state, { payload: items }) {
-      for (const { dogId, collection, payload } of items) {
-        upsertRecord(state, { dogId, collection, record: payload });
+      for (const [dogId, collection, collectionItems] of flatGroup(
+        items,
+        (item) => item.dogId,
+        (item) => item.collection,
+      )) {
+        upsertRecords(
+          state,
+          { dogId, collection },
+          collectionItems.map((item) => item.payload),
+        );
       }
     },
     /** A record is stored twice when the app stopped between saving its new month and its old month. */
@@ -67,12 +72,12 @@ const recordsSlice = createSlice({
   },
   extraReducers(builder) {
     builder
-      .addCase(recordSaved, (state, { payload }) => upsertRecord(state, payload))
+      .addCase(recordSaved, (state, { payload }) => upsertRecords(state, payload, [payload.record]))
       .addCase(dogCreated, (state, { payload: dog }) =>
-        upsertRecord(state, { dogId: dog.id, collection: "dogs", record: dog }),
+        upsertRecords(state, { dogId: dog.id, collection: "dogs" }, [dog]),
       )
       .addCase(remoteRecordsAccepted, (state, { payload: { dogId, collection, records } }) => {
-        for (const record of records) upsertRecord(state, { dogId, collection, record });
+        upsertRecords(state, { dogId, collection }, records);
       })
       .addCase(recordDiscarded, (state, { payload }) => {
         const partitionKey = findPartitionKey(readPartitions(state, payload), payload.recordId);

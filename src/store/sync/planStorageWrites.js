@@ -1,10 +1,11 @@
 /** Lists the values that differ at `depth` levels down. A removed value is undefined. */
 function diffValues(previousNode, nextNode, depth, path) {
   if (depth === 0) return [{ path, previousValue: previousNode, value: nextNode }];
-  const keys = Object.keys({ ...previousNode, ...nextNode });
-  return keys
-    .filter((key) => previousNode?.[key] !== nextNode?.[key])
-    .flatMap((key) => diffValues(previousNode?.[key], nextNode?.[key], depth - 1, [...path, key]));
+  const changedKeys = Object.keys(nextNode ?? {}).filter((key) => nextNode[key] !== previousNode?.[key]);
+  const removedKeys = Object.keys(previousNode ?? {}).filter((key) => nextNode?.[key] === undefined);
+  return [...changedKeys, ...removedKeys].flatMap((key) =>
+    diffValues(previousNode?.[key], nextNode?.[key], depth - 1, [...path, key]),
+  );
 }
 
 const isRemoval = (change) => change.value === undefined;

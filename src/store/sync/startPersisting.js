@@ -1,11 +1,10 @@
-import pLimit from "p-limit";
 import { syncStatusChanged } from "@/store/slices/syncSlice";
 import { logError } from "@/store/thunks/errorLogThunks";
+import { coalesceRuns } from "@/utils/coalesceRuns";
 import { subscribeToChanges } from "./subscribeToChanges";
 
 /** Saves records, outbox and cursors after each change, one write at a time. */
 export function startPersisting(store, userStorage) {
-  const runSerially = pLimit(1);
   let isOutboxOnly = false;
   let isStopped = false;
 
@@ -26,7 +25,7 @@ export function startPersisting(store, userStorage) {
   }
 
   /** Resolves to true when the current state is stored, and to false when a write failed. */
-  const flush = () => runSerially(saveChanges);
+  const flush = coalesceRuns(saveChanges);
   const unsubscribe = subscribeToChanges(
     store,
     (state) => [state.records, state.outbox, state.cursors],

@@ -5,12 +5,14 @@ import {
   selectIsOnline,
   selectOutboxItems,
 } from "@/store/selectors/syncSelectors";
-import { backOffReset, pushAcknowledged, pushFailed } from "@/store/slices/outboxSlice";
+import { backOffReset, pushesAcknowledged, pushFailed } from "@/store/slices/outboxSlice";
 import { wipeDog } from "@/store/thunks/dogThunks";
 import { mergeRemoteRecords } from "@/store/thunks/syncThunks";
 import { subscribeToChanges } from "./subscribeToChanges";
 
 const MAX_CONCURRENT_PUSHES = 10;
+// Each store update costs time in proportion to the outbox, so a long queue is acknowledged in batches.
+const ACKNOWLEDGEMENT_BATCH_SIZE = 50;
 const REFUSAL_CODES = ["permission-denied", "invalid-argument"];
 
 /** Back-off applies to one version of a record, so a later edit is pushed at once. */
@@ -22,6 +24,7 @@ export function startPushing({ store, services, userId }) {
   const limit = pLimit(MAX_CONCURRENT_PUSHES);
   const queuedItemIds = new Set();
   const retryTimeoutsByVersion = new Map();
+  const storedItems = [];
   let isStopped = false;
 
   // A reply that arrives after sign-out, or after its dog was wiped, must not change the store.
@@ -52,10 +55,10 @@ export function startPushing({ store, services, userId }) {
     if (record) dispatchIfPending(item, mergeRemoteRecords({ dogId, collection, records: [record] }));
   }
 
-  async function sendAndAcknowledge(item) {
+  async function deliverItem(item) {
     try {
       await sendItem(item);
-      dispatchIfPending(item, pushAcknowledged(item));
+      storedItems.push(item);
     } catch (error) {
       if (error.code === "permission-denied" && !isDogOperation(item) && !isStopped)
         await resolveDenial(item);
@@ -74,12 +77,20 @@ export function startPushing({ store, services, userId }) {
     store.dispatch(pushFailed({ item, isRefused: REFUSAL_CODES.includes(error.code) }));
   }
 
+  function acknowledgeStoredItems() {
+    const items = storedItems.splice(0);
+    for (const item of items) queuedItemIds.delete(item.id);
+    if (!isStopped) store.dispatch(pushesAcknowledged(items));
+    // A record may have been edited while its push was in flight.
+    flushOutbox();
+  }
+
   async function pushItem(itemId) {
     const item = store.getState().outbox[itemId];
-    if (item && canPush()) await sendAndAcknowledge(item).catch((error) => scheduleRetry(item, error));
-    queuedItemIds.delete(itemId);
-    // The record may have been edited while its push was in flight.
-    if (itemId in store.getState().outbox) flushOutbox();
+    if (item && canPush()) await deliverItem(item).catch((error) => scheduleRetry(item, error));
+    if (!storedItems.includes(item)) queuedItemIds.delete(itemId);
+    if (limit.pendingCount === 0 || storedItems.length >= ACKNOWLEDGEMENT_BATCH_SIZE)
+      acknowledgeStoredItems();
   }
 
   function canPush() {

@@ -7,7 +7,7 @@ import { buildEntry, parseUtc } from "../../fakes/recordBuilders";
 const NOON = parseUtc("2027-01-08T12:00");
 
 function getPage(entries, options) {
-  const sources = [[indexEntries(entries, [])]];
+  const sources = [[indexEntries(entries)]];
   const page = getLogPage({
     sources,
     endAt: NOON + 12 * HOUR_MS,
