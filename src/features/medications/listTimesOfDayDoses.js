@@ -52,11 +52,14 @@ function reverseMarkedCovers(doses, coveredDoses, marksByKey) {
 /** Lists one date's doses under times-of-day schedules, applying each of that day's edits in turn. */
 export function listTimesOfDayDoses({ scheduleHistory, timeZone }, date, marksByKey) {
   const day = getDay(date, timeZone);
+  // A dose can be marked before its day, and an edit in between must still pair with it.
+  const dayMarks = [...marksByKey].filter(([key]) => key.startsWith(date)).flatMap(([, marks]) => marks);
+  const pairingStartAt = Math.min(day.startAt, ...dayMarks.map((mark) => mark.at));
   const earlierDoses = [];
   const earlierCoveredDoses = [];
   let slots = [];
 
-  for (const { version } of listVersionSpans(scheduleHistory, day.startAt, day.endAt)) {
+  for (const { version } of listVersionSpans(scheduleHistory, pairingStartAt, day.endAt)) {
     const editedAt = version.effectiveAt;
     const newDoses = version.times.map((time) => createWallClockDose(date, time, timeZone));
 

@@ -10,6 +10,7 @@ function diffValues(previousNode, nextNode, depth, path) {
 
 const isRemoval = (change) => change.value === undefined;
 const isWrite = (change) => change.value !== undefined;
+const isDogDeletion = (change) => change.value?.op === "deleteDog";
 
 function countAddedRecords({ previousValue = {}, value }) {
   return Object.keys(value).length - Object.keys(previousValue).length;
@@ -18,6 +19,7 @@ function countAddedRecords({ previousValue = {}, value }) {
 /**
  * Returns the { path, value } changes that turn storedState into state, ordered so that the app can stop
  * after any one of them:
+ * - a dog's deletion is stored before any of its records is removed;
  * - a cursor is stored only while every record before it is stored;
  * - an outbox item is stored before its record, and removed after it;
  * - a record reaches its new month before it leaves its old one.
@@ -27,9 +29,10 @@ export function planStorageWrites(storedState, state) {
   const cursorChanges = diffValues(storedState.cursors, state.cursors, 2, ["cursors"]);
   const partitionChanges = diffValues(storedState.records, state.records, 3, ["records"]);
   return [
+    ...outboxChanges.filter(isDogDeletion),
     ...cursorChanges.filter(isRemoval),
     ...partitionChanges.filter(isRemoval),
-    ...outboxChanges.filter(isWrite),
+    ...outboxChanges.filter((change) => isWrite(change) && !isDogDeletion(change)),
     ...partitionChanges
       .filter(isWrite)
       .sort((first, second) => countAddedRecords(second) - countAddedRecords(first)),

@@ -64,6 +64,13 @@ test("a dose that an offline phone marks at its old time covers the new time", (
   ]);
 });
 
+test("a dose marked the evening before covers its new time after an edit that evening", () => {
+  const original = buildMedication({ times: ["00:30"] });
+  const marks = [buildMark(original, "2027-01-08T00:30", { at: parseUtc("2027-01-07T23:00") })];
+  const medication = editMedication(original, "2027-01-07T23:10", { times: ["06:00"] });
+  expect(describeDay(medication, { marks })).toEqual(["00:30 given", "06:00 covered"]);
+});
+
 test("a second edit on the same day does not repeat a given dose", () => {
   const medication = editToday(editToday(TWICE_DAILY, "08:30", { times: ["09:00", "21:00"] }), "08:45", {
     times: ["10:00", "22:00"],
