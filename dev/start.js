@@ -29,7 +29,7 @@ function printTestLogins() {
 function startExpo() {
   const hostFlag = process.argv.includes("--lan") ? "--lan" : "--localhost";
   // EXPO_OFFLINE lets Expo start without an account or an internet connection.
-  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_TYPESCRIPT_SETUP: "1" };
   const expo = spawn("expo", ["start", "dev", hostFlag, "--port", PORTS.expo], { stdio: "inherit", env });
   expo.on("exit", (exitCode) => process.exit(exitCode ?? 0));
 }

@@ -29,7 +29,7 @@ export async function launchHousehold(options) {
   return { ...household, ownerClient, caregiverClient, bothClients: [ownerClient, caregiverClient] };
 }
 
-export function getLocalRecordsById(client, dogId, collection) {
+function getLocalRecordsById(client, dogId, collection) {
   return Object.assign({}, ...Object.values(client.select(selectPartitions, dogId, collection)));
 }
 
