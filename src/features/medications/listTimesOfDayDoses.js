@@ -64,14 +64,19 @@ export function listTimesOfDayDoses({ scheduleHistory, timeZone }, date, marksBy
     const newDoses = version.times.map((time) => createWallClockDose(date, time, timeZone));
 
     function isSettled(dose) {
-      // A later mark at a time that the new schedule also has belongs to the new schedule's dose.
-      const isTimeReused = newDoses.some((newDose) => newDose.key === dose.key);
-      const isMarked = marksByKey.get(dose.key)?.some((mark) => !isTimeReused || mark.at < editedAt);
+      // Once this edit or a later one has the same time, a mark at that time belongs to that schedule's dose.
+      const reusingVersion = scheduleHistory.find(
+        ({ effectiveAt, times }) => effectiveAt >= editedAt && times.some((time) => dose.key.endsWith(time)),
+      );
+      const isMarked = marksByKey
+        .get(dose.key)
+        ?.some((mark) => mark.at < (reusingVersion?.effectiveAt ?? Infinity));
       return isMarked || (dose.dueAt < editedAt && findActiveVersion(scheduleHistory, dose) !== null);
     }
 
     const isPast = (dose) => dose.dueAt < editedAt;
-    earlierCoveredDoses.push(...listCoveredDoses(slots).filter(isPast));
+    const wasMarked = (dose) => marksByKey.get(dose.key)?.some((mark) => mark.at < editedAt);
+    earlierCoveredDoses.push(...listCoveredDoses(slots).filter((dose) => isPast(dose) || wasMarked(dose)));
     // Old and new times pair in order only when their number is unchanged.
     if (newDoses.length !== slots.length) {
       earlierDoses.push(...listSlotDoses(slots).filter(isPast));

@@ -71,6 +71,24 @@ test("a dose marked the evening before covers its new time after an edit that ev
   expect(describeDay(medication, { marks })).toEqual(["00:30 given", "06:00 covered"]);
 });
 
+test("a mark at a time that a later edit brought back does not make a covered dose missed", () => {
+  const edits = [
+    ["01:30", ["00:00", "17:00"]],
+    ["02:30", ["00:00", "03:00"]],
+    ["08:30", ["17:00", "18:00"]],
+  ];
+  const medication = edits.reduce((edited, [time, times]) => editToday(edited, time, { times }), TWICE_DAILY);
+  const marks = [buildMark(medication, "2027-01-08T17:00")];
+  expect(describeDay(medication, { marks, nowTime: "21:00" })).toContain("18:00 covered");
+});
+
+test("a covered dose that was marked early still stands for the old one after another edit", () => {
+  const movedMedication = editToday(buildMedication({ times: ["08:00"] }), "10:30", { times: ["16:00"] });
+  const marks = [buildMark(movedMedication, "2027-01-08T16:00", { at: parseUtc("2027-01-08T14:30") })];
+  const medication = editToday(movedMedication, "15:30", { times: ["07:00"] });
+  expect(describeDay(medication, { marks, nowTime: "17:00" })).toEqual(["08:00 covered", "16:00 given"]);
+});
+
 test("a second edit on the same day does not repeat a given dose", () => {
   const medication = editToday(editToday(TWICE_DAILY, "08:30", { times: ["09:00", "21:00"] }), "08:45", {
     times: ["10:00", "22:00"],
